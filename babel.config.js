@@ -1,0 +1,8 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: ['react-native-worklets/plugin'],
+  env: {
+    // Jest runs CommonJS modules, which have no import().
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
+};

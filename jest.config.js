@@ -1,0 +1,9 @@
+module.exports = {
+  preset: '@react-native/jest-preset',
+  testMatch: ['**/*.test.ts?(x)'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    'node_modules/(?!(react-native|@react-native|@react-navigation|@notifee|lucide-react-native|gifted-charts-core|standard-navigation))',
+  ],
+  testTimeout: 120_000,
+};
