@@ -1,0 +1,3 @@
+export * from './lateNight';
+export * from './localDate';
+export * from './zonedTime';

@@ -1,0 +1,2 @@
+export * from './userText';
+export * from './searchText';

@@ -1,0 +1,4 @@
+export interface Haptics {
+  /** Plays one light cue. */
+  playCue(): void;
+}
