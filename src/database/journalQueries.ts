@@ -1,0 +1,5 @@
+import type { SqlConnection } from '../platform/sqlDriver';
+
+export function createJournalQueries(_connection: SqlConnection) {
+  return {};
+}
