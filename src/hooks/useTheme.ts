@@ -1,0 +1,9 @@
+import { createContext } from 'react';
+import type { Theme } from '../theme';
+import { useRequiredContext } from './useRequiredContext';
+
+export const ThemeContext = createContext<Theme | null>(null);
+
+export function useTheme(): Theme {
+  return useRequiredContext(ThemeContext, 'ThemeContext');
+}

@@ -1,0 +1,15 @@
+import type { Weekday } from '../domain/date';
+
+// From the week data of Unicode CLDR. Hermes has no Intl.Locale to ask.
+const SUNDAY_REGIONS =
+  'AG AS BD BR BS BT BW BZ CA CO DM DO ET GT GU HK HN ID IL IN IS JM JP KE KH KR LA MH MM MO MT MX MZ NI NP PA PE PH PK PR PT PY SA SG SV TH TT TW UM US VE VI WS YE ZA ZW'.split(
+    ' ',
+  );
+const SATURDAY_REGIONS = 'AF BH DJ DZ EG IQ IR JO KW LY OM QA SD SY'.split(' ');
+
+export function getRegionFirstWeekday(region: string): Weekday {
+  if (SUNDAY_REGIONS.includes(region)) {
+    return 0;
+  }
+  return SATURDAY_REGIONS.includes(region) ? 6 : 1;
+}

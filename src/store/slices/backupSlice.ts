@@ -1,0 +1,5 @@
+import type { SliceCreator } from './sliceCreator';
+
+export interface BackupSlice {}
+
+export const createBackupSlice: SliceCreator<BackupSlice> = () => ({});

@@ -1,0 +1,5 @@
+import type { SliceCreator } from './sliceCreator';
+
+export interface CheckInSlice {}
+
+export const createCheckInSlice: SliceCreator<CheckInSlice> = () => ({});

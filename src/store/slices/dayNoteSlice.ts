@@ -1,0 +1,5 @@
+import type { SliceCreator } from './sliceCreator';
+
+export interface DayNoteSlice {}
+
+export const createDayNoteSlice: SliceCreator<DayNoteSlice> = () => ({});

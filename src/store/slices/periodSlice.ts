@@ -1,0 +1,5 @@
+import type { SliceCreator } from './sliceCreator';
+
+export interface PeriodSlice {}
+
+export const createPeriodSlice: SliceCreator<PeriodSlice> = () => ({});

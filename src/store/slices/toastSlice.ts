@@ -1,0 +1,25 @@
+import type { SliceCreator } from './sliceCreator';
+
+export interface ToastAction {
+  label: string;
+  onPress(): void;
+}
+
+export interface Toast {
+  message: string;
+  tone?: 'success' | 'error';
+  actions?: ToastAction[];
+}
+
+export interface ToastSlice {
+  toast: Toast | null;
+  /** Replaces the visible toast. */
+  showToast(toast: Toast): void;
+  hideToast(): void;
+}
+
+export const createToastSlice: SliceCreator<ToastSlice> = set => ({
+  toast: null,
+  showToast: toast => set({ toast }),
+  hideToast: () => set({ toast: null }),
+});

@@ -1,0 +1,5 @@
+import type { SliceCreator } from './sliceCreator';
+
+export interface TreatmentSlice {}
+
+export const createTreatmentSlice: SliceCreator<TreatmentSlice> = () => ({});
