@@ -1,0 +1,3 @@
+export function MoodEditorScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PeriodEditorScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BackgroundPhotoScreen() {
+  return null;
+}
