@@ -1,0 +1,49 @@
+import { addDays, getEarlierDate, type LocalDate } from '../date';
+import type { PeriodDates, PeriodRecord } from '../model';
+import { getAveragePeriodLength } from './averages';
+import { sortPeriods } from './periodSearch';
+
+/** Returns start + average length − 1, but never after `currentDate`, or on or after the next start. */
+export function suggestEndDate(
+  startDate: LocalDate,
+  periods: readonly PeriodDates[],
+  currentDate: LocalDate,
+): LocalDate {
+  const nextPeriod = sortPeriods(periods).find(
+    period => period.startDate > startDate,
+  );
+  const latestEndDate = nextPeriod
+    ? getEarlierDate(currentDate, addDays(nextPeriod.startDate, -1))
+    : currentDate;
+  return getEarlierDate(
+    addDays(startDate, getAveragePeriodLength(periods) - 1),
+    latestEndDate,
+  );
+}
+
+function getIntervalKeysById(
+  periods: readonly PeriodRecord[],
+): Map<string, string> {
+  const sortedPeriods = sortPeriods(periods);
+  return new Map(
+    sortedPeriods.map(({ id, startDate }, index) => [
+      id,
+      `${startDate}/${sortedPeriods[index + 1]?.startDate}`,
+    ]),
+  );
+}
+
+/** Returns `periods` with a null `cycleReview` wherever the interval's dates differ from `previousPeriods`. */
+export function clearStaleReviews(
+  previousPeriods: readonly PeriodRecord[],
+  periods: readonly PeriodRecord[],
+): PeriodRecord[] {
+  const previousKeys = getIntervalKeysById(previousPeriods);
+  const keys = getIntervalKeysById(periods);
+  return periods.map(period =>
+    period.cycleReview === null ||
+    keys.get(period.id) === previousKeys.get(period.id)
+      ? period
+      : { ...period, cycleReview: null },
+  );
+}
