@@ -21,6 +21,16 @@ export function suggestEndDate(
   );
 }
 
+/** Returns the end that a form prefills: null for a latest period that is probably still going. */
+export function getDefaultEndDate(
+  startDate: LocalDate,
+  periods: readonly PeriodDates[],
+  currentDate: LocalDate,
+): LocalDate | null {
+  const endDate = suggestEndDate(startDate, periods, currentDate);
+  return endDate < currentDate ? endDate : null;
+}
+
 function getIntervalKeysById(
   periods: readonly PeriodRecord[],
 ): Map<string, string> {
