@@ -5,5 +5,6 @@ module.exports = {
   transformIgnorePatterns: [
     'node_modules/(?!(react-native|@react-native|@react-navigation|@notifee|lucide-react-native|gifted-charts-core|standard-navigation))',
   ],
+  setupFiles: ['./test/support/setupPolyfills.js'],
   testTimeout: 120_000,
 };

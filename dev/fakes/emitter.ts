@@ -1,0 +1,16 @@
+import type { Unsubscribe } from '../../src/platform/unsubscribe';
+
+export function createEmitter<Value = void>() {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    subscribe(listener: (value: Value) => void): Unsubscribe {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    emit(value: Value): void {
+      [...listeners].forEach(listener => listener(value));
+    },
+  };
+}

@@ -1,0 +1,127 @@
+import type { SqlJsStatic, Statement } from 'sql.js';
+import { DATABASE_FILE_NAME } from '../../src/database/database';
+import type {
+  SqlConnection,
+  SqlDriver,
+  SqlRow,
+  SqlValue,
+} from '../../src/platform/sqlDriver';
+import { PRIVATE_DIRECTORY, type FakeDisk } from './fakeDisk';
+
+export const DATABASE_PATH = `${PRIVATE_DIRECTORY}/${DATABASE_FILE_NAME}`;
+
+const WRITE_PATTERN = /^\s*(INSERT|UPDATE|DELETE|CREATE|ALTER|DROP|VACUUM)\b/i;
+const PRAGMA_ASSIGNMENT_PATTERN = /^\s*PRAGMA\s+(?!user_version)\w+\s*=/i;
+
+export interface SqlJsDriver extends SqlDriver {
+  /** Statements that match throw an I/O error. For all writes, set `disk.isFull`. */
+  failurePattern: RegExp | null;
+  /** Closes every connection, as the end of the process does. */
+  closeAllConnections(): void;
+}
+
+/** The phone's driver rejects `undefined` and cuts text at the first NUL. */
+function toBoundValue(value: SqlValue | undefined, index: number): SqlValue {
+  if (value === undefined) {
+    throw new TypeError(`parameters[${index}] is undefined`);
+  }
+  return typeof value === 'string' ? (value.split('\0')[0] ?? '') : value;
+}
+
+function openConnection(
+  sqlJs: SqlJsStatic,
+  disk: FakeDisk,
+  path: string,
+): SqlConnection {
+  if (!disk.hasPath(path)) {
+    disk.writeFile(path, '');
+  }
+  const file = disk.getFile(path);
+  const database = new sqlJs.Database(Uint8Array.from(file.getBytes()));
+  const statements = new Map<string, Statement>();
+  const pragmas = new Set<string>();
+
+  // export() reopens the connection, which frees its statements and resets its pragmas.
+  file.getBytes = () => {
+    const bytes = database.export();
+    statements.clear();
+    pragmas.forEach(pragma => database.run(pragma));
+    return bytes;
+  };
+
+  return {
+    execute(sql, parameters = []) {
+      const isWrite = WRITE_PATTERN.test(sql);
+      if (isWrite && disk.isFull) {
+        throw new Error('database or disk is full');
+      }
+      // prepare() compiles the first statement and ignores the rest, as the phone does.
+      const statement = statements.get(sql) ?? database.prepare(sql);
+      statements.set(sql, statement);
+      statement.bind(parameters.map(toBoundValue));
+      const rows: SqlRow[] = [];
+      try {
+        while (statement.step()) {
+          rows.push(statement.getAsObject() as SqlRow);
+        }
+      } finally {
+        statement.reset();
+      }
+      if (PRAGMA_ASSIGNMENT_PATTERN.test(sql)) {
+        pragmas.add(sql);
+      }
+      if (isWrite) {
+        disk.notifyChange();
+      }
+      return rows;
+    },
+    close() {
+      const bytes = database.export();
+      file.getBytes = () => bytes;
+      statements.clear();
+      database.close();
+    },
+  };
+}
+
+/** Real SQLite, with its files in the private directory of `disk`. */
+export function createSqlJsDriver(
+  sqlJs: SqlJsStatic,
+  disk: FakeDisk,
+): SqlJsDriver {
+  const connections = new Map<string, SqlConnection>();
+  const driver: SqlJsDriver = {
+    failurePattern: null,
+    openDatabase(fileName) {
+      if (connections.has(fileName)) {
+        throw new Error(`Database "${fileName}" is already open`);
+      }
+      const path = `${PRIVATE_DIRECTORY}/${fileName}`;
+      const connection = openConnection(sqlJs, disk, path);
+      connections.set(fileName, connection);
+      const isOpen = () => connections.get(fileName) === connection;
+      return {
+        execute(sql, parameters) {
+          if (!isOpen()) {
+            throw new Error(`Database "${fileName}" is not open`);
+          }
+          if (driver.failurePattern?.test(sql)) {
+            throw new Error('disk I/O error');
+          }
+          return connection.execute(sql, parameters);
+        },
+        close() {
+          if (isOpen()) {
+            connections.delete(fileName);
+            connection.close();
+          }
+        },
+      };
+    },
+    closeAllConnections() {
+      connections.forEach(connection => connection.close());
+      connections.clear();
+    },
+  };
+  return driver;
+}
