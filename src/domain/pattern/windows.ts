@@ -1,0 +1,101 @@
+import {
+  DEFAULT_CYCLE_OPTIONS,
+  listCycleIntervals,
+  sortPeriods,
+  type CycleInterval,
+  type CycleOptions,
+  type CyclePeriod,
+} from '../cycle';
+import { addDays, type DateRange, type LocalDate } from '../date';
+
+/** A run of days, as an index and a length within `PeriodWindow.range`. */
+export interface DaySpan {
+  startIndex: number;
+  dayCount: number;
+}
+
+/** The index of day 1, the period's start. There is no day 0. */
+export const PERIOD_START_INDEX = 14;
+/** Days −14 to 10. */
+export const WINDOW_DAY_COUNT = PERIOD_START_INDEX + 10;
+/** Days −7 to −1. The PMS window setting does not move them. */
+export const PREMENSTRUAL_SPAN: DaySpan = {
+  startIndex: PERIOD_START_INDEX - 7,
+  dayCount: 7,
+};
+/** Days 4 to 10. */
+export const POSTMENSTRUAL_SPAN: DaySpan = {
+  startIndex: PERIOD_START_INDEX + 3,
+  dayCount: 7,
+};
+
+/** With closer starts, days 4 to 10 of one would overlap days −7 to −1 of the next. */
+const MIN_START_DISTANCE = 17;
+
+/** The days around one logged start. */
+export interface PeriodWindow {
+  period: CyclePeriod;
+  /** Days −14 to 10. */
+  range: DateRange;
+}
+
+export function sliceSpan<Value>(
+  values: readonly Value[],
+  { startIndex, dayCount }: DaySpan,
+): Value[] {
+  return values.slice(startIndex, startIndex + dayCount);
+}
+
+function createPeriodWindow(period: CyclePeriod): PeriodWindow {
+  const startDate = addDays(period.startDate, -PERIOD_START_INDEX);
+  const endDate = addDays(startDate, WINDOW_DAY_COUNT - 1);
+  return { period, range: { startDate, endDate } };
+}
+
+function isUsableInterval(interval: CycleInterval | undefined): boolean {
+  return (
+    interval === undefined ||
+    (interval.length >= MIN_START_DISTANCE &&
+      interval.status !== 'excluded' &&
+      interval.status !== 'paused')
+  );
+}
+
+/** Covers the first and the last start, which have no interval on one side. */
+function overlapsPause(
+  range: DateRange,
+  { trackingPauses }: CycleOptions,
+): boolean {
+  return trackingPauses.some(
+    ({ startDate, endDate }) =>
+      startDate <= range.endDate &&
+      (endDate === null || endDate > range.startDate),
+  );
+}
+
+/**
+ * Returns the windows around the logged starts, oldest first. A window takes days from the
+ * cycles on both sides of its start, so an excluded, paused or short cycle removes two windows.
+ */
+export function listPeriodWindows(
+  periods: readonly CyclePeriod[],
+  options: CycleOptions = DEFAULT_CYCLE_OPTIONS,
+): PeriodWindow[] {
+  const intervals = listCycleIntervals(periods, options);
+  return sortPeriods(periods)
+    .filter(
+      (_, index) =>
+        isUsableInterval(intervals[index - 1]) &&
+        isUsableInterval(intervals[index]),
+    )
+    .map(createPeriodWindow)
+    .filter(({ range }) => !overlapsPause(range, options));
+}
+
+/** A window is compared only after its day 10 has passed. */
+export function isWindowComplete(
+  { range }: PeriodWindow,
+  currentDate: LocalDate,
+): boolean {
+  return range.endDate < currentDate;
+}

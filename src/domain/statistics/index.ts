@@ -1,0 +1,4 @@
+export * from './angerTrend';
+export * from './phaseTable';
+export * from './statisticsRange';
+export * from './symptomDays';
