@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Ebbnote</string>
+    <string name="app_name" translatable="false">Ebbnote</string>
 </resources>

@@ -1,0 +1,4 @@
+import { writeGeneratedFiles } from './nativeAssets/generatedFiles';
+import { createIcons } from './nativeAssets/icons';
+
+writeGeneratedFiles(createIcons());

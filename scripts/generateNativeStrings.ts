@@ -1,0 +1,4 @@
+import { writeGeneratedFiles } from './nativeAssets/generatedFiles';
+import { createNativeStrings } from './nativeAssets/nativeStrings';
+
+createNativeStrings().then(writeGeneratedFiles);
