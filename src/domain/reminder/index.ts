@@ -1,1 +1,4 @@
+export * from './cycleWindow';
 export * from './nextOccurrence';
+export * from './notificationPlan';
+export * from './reminderDraft';
