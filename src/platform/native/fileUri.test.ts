@@ -1,17 +1,15 @@
 import { toFilePath, toFileUri } from './fileUri';
 
-test('percent-encodes a path in its URI', () => {
-  expect(toFileUri('/cache/my report.pdf')).toBe(
-    'file:///cache/my%20report.pdf',
+it('decodes a file URI into a path', () => {
+  expect(toFilePath('file:///cache/My%20diary.json')).toBe(
+    '/cache/My diary.json',
   );
 });
 
-test('decodes the path of a URI', () => {
-  expect(toFilePath('file:///cache/my%20report.pdf')).toBe(
-    '/cache/my report.pdf',
-  );
+it('does not decode a value that is already a path', () => {
+  expect(toFilePath('/cache/100%.json')).toBe('/cache/100%.json');
 });
 
-test('returns a bare path unchanged', () => {
-  expect(toFilePath('/cache/100%.pdf')).toBe('/cache/100%.pdf');
+it('escapes the characters that would end the path of a URI', () => {
+  expect(toFileUri('/files/a #1?.jpg')).toBe('file:///files/a%20%231%3F.jpg');
 });

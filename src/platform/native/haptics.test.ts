@@ -1,0 +1,23 @@
+import { Presets } from 'react-native-pulsar';
+import { describeEachPlatform } from '../../../test/support/platforms';
+import { createHaptics } from './haptics';
+
+jest.mock('react-native-pulsar', () => ({
+  Presets: { System: { impactLight: jest.fn() } },
+}));
+
+describeEachPlatform(() => {
+  beforeEach(() => jest.resetAllMocks());
+
+  it('plays one light impact', () => {
+    createHaptics().playCue();
+    expect(Presets.System.impactLight).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not throw when the haptic engine fails', () => {
+    Presets.System.impactLight.mockImplementation(() => {
+      throw new Error('engine stopped');
+    });
+    expect(createHaptics().playCue).not.toThrow();
+  });
+});
