@@ -19,6 +19,7 @@ const TEXT_PRESETS = {
   body: { size: 15, lineHeight: 22, weight: 'regular' },
   footnote: { size: 13, lineHeight: 19, weight: 'regular' },
   caption: { size: 12, lineHeight: 16, weight: 'regular' },
+  tabLabel: { size: 11, lineHeight: 14, weight: 'medium' },
   overline: { size: 12, lineHeight: 16, weight: 'semibold', tracking: 0.6 },
 } satisfies Record<string, TextPreset>;
 

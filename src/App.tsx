@@ -1,0 +1,45 @@
+import { SafeAreaProvider, type Metrics } from 'react-native-safe-area-context';
+import { AppearanceProvider } from './components/AppearanceProvider';
+import { StoreProvider } from './components/StoreProvider';
+import { ToastHost } from './components/ToastHost';
+import { AdaptersContext } from './hooks/useAdapters';
+import { useAppLaunch } from './hooks/useAppLaunch';
+import { RootNavigator } from './navigation/RootNavigator';
+import type { PlatformAdapters } from './platform/adapters';
+import { ErrorBoundary } from './screens/error/ErrorBoundary';
+import { LockGate } from './screens/lock/LockGate';
+import { RecoveryScreen } from './screens/recovery/RecoveryScreen';
+
+interface AppProps {
+  adapters: PlatformAdapters;
+  initialSafeAreaMetrics?: Metrics | null;
+}
+
+export function App({ adapters, initialSafeAreaMetrics }: AppProps) {
+  const { launch, retryLaunch } = useAppLaunch(adapters);
+  return (
+    <SafeAreaProvider initialMetrics={initialSafeAreaMetrics}>
+      <AdaptersContext value={adapters}>
+        {launch.status === 'ready' && (
+          <StoreProvider store={launch.store}>
+            <LockGate>
+              <ErrorBoundary>
+                <RootNavigator />
+                <ToastHost />
+              </ErrorBoundary>
+            </LockGate>
+          </StoreProvider>
+        )}
+        {launch.status === 'failed' && (
+          <AppearanceProvider
+            themeColor="coral"
+            darkMode="system"
+            localization={launch.localization}
+          >
+            <RecoveryScreen error={launch.error} onRetry={retryLaunch} />
+          </AppearanceProvider>
+        )}
+      </AdaptersContext>
+    </SafeAreaProvider>
+  );
+}

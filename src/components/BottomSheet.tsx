@@ -1,0 +1,127 @@
+import { createContext, useContext, type PropsWithChildren } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import Modal from 'react-native-modal';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAccessibilityState } from '../hooks/useAccessibilityState';
+import { useTheme } from '../hooks/useTheme';
+import { MAX_CONTENT_WIDTH, radius, SCREEN_PADDING, spacing } from '../theme';
+import { AppText } from './AppText';
+
+/** A sheet has its own window, above the lock screen, so it must not render while the app is locked. */
+export const IsLockedContext = createContext(false);
+
+const ANIMATION_MILLISECONDS = 220;
+
+export interface BottomSheetProps {
+  isVisible: boolean;
+  title: string;
+  message?: string;
+  onClose(): void;
+}
+
+/**
+ * Every sheet needs a button that closes it. iOS cannot present a sheet while another
+ * one is closing, so a flow with several steps changes the content of one sheet.
+ * A sheet covers the toast: show its errors with `InlineError`.
+ */
+export function BottomSheet({
+  isVisible,
+  title,
+  message,
+  onClose,
+  children,
+}: PropsWithChildren<BottomSheetProps>) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const { isReduceMotionEnabled } = useAccessibilityState();
+  const isLocked = useContext(IsLockedContext);
+  // react-native-modal treats a duration of 0 as unset.
+  const duration = isReduceMotionEnabled ? 1 : ANIMATION_MILLISECONDS;
+
+  if (isLocked) {
+    return null;
+  }
+  return (
+    <Modal
+      isVisible={isVisible}
+      onBackButtonPress={onClose}
+      onBackdropPress={onClose}
+      backdropOpacity={0.45}
+      animationInTiming={duration}
+      animationOutTiming={duration}
+      backdropTransitionInTiming={duration}
+      backdropTransitionOutTiming={duration}
+      deviceWidth={width}
+      deviceHeight={height + insets.top + insets.bottom}
+      useNativeDriver
+      useNativeDriverForBackdrop
+      statusBarTranslucent
+      aria-label={title}
+      style={styles.modal}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        accessibilityViewIsModal
+        onAccessibilityEscape={onClose}
+        style={[
+          styles.sheet,
+          {
+            backgroundColor: colors.surface,
+            marginTop: insets.top + spacing.xxl,
+          },
+        ]}
+      >
+        <View style={[styles.grabber, { backgroundColor: colors.border }]} />
+        <ScrollView
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.content,
+            { paddingBottom: insets.bottom + spacing.xl },
+          ]}
+        >
+          <AppText role="heading" variant="title" align="center">
+            {title}
+          </AppText>
+          {message !== undefined && (
+            <AppText color="textMuted" align="center" style={styles.message}>
+              {message}
+            </AppText>
+          )}
+          {children}
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: 0, justifyContent: 'flex-end', alignItems: 'center' },
+  sheet: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  grabber: {
+    width: 42,
+    height: 4,
+    marginVertical: 10,
+    alignSelf: 'center',
+    borderRadius: radius.pill,
+  },
+  content: {
+    gap: spacing.md,
+    paddingTop: spacing.sm,
+    paddingHorizontal: SCREEN_PADDING,
+  },
+  message: { marginBottom: spacing.xs },
+});

@@ -1,0 +1,53 @@
+import { StyleSheet } from 'react-native';
+import { useTheme } from '../hooks/useTheme';
+import { radius, spacing } from '../theme';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  isSelected: boolean;
+  onPress(): void;
+  role?: 'radio' | 'checkbox';
+}
+
+export function Chip({
+  label,
+  isSelected,
+  onPress,
+  role = 'radio',
+}: ChipProps) {
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      role={role}
+      aria-checked={isSelected}
+      aria-label={label}
+      hitSlop={6}
+      onPress={onPress}
+      style={[
+        styles.chip,
+        { backgroundColor: isSelected ? colors.accent : colors.surfaceMuted },
+      ]}
+    >
+      <AppText
+        variant="footnote"
+        weight="semibold"
+        color={isSelected ? 'textOnAccent' : 'text'}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    minHeight: 36,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.card,
+  },
+});

@@ -1,0 +1,96 @@
+import type { PropsWithChildren, ReactNode, Ref } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_CONTENT_WIDTH, SCREEN_PADDING, spacing } from '../theme';
+import { ScreenBackground } from './ScreenBackground';
+
+export interface ScreenBodyProps {
+  /** Stays below the content and above the keyboard. */
+  footer?: ReactNode;
+  /** False when `children` is a list that scrolls itself. Give the list `useScreenContentStyle()`. */
+  isScrollable?: boolean;
+  scrollRef?: Ref<ScrollView>;
+}
+
+interface ScreenFrameProps extends ScreenBodyProps {
+  header?: ReactNode;
+}
+
+/** The content container style of a screen's scroll view or list. */
+export function useScreenContentStyle() {
+  const insets = useSafeAreaInsets();
+  return [
+    styles.column,
+    styles.content,
+    { paddingBottom: insets.bottom + spacing.xxxl },
+  ];
+}
+
+/** Background, safe area, keyboard avoidance and the capped content column. It needs no navigator. */
+export function ScreenFrame({
+  header,
+  footer,
+  isScrollable = true,
+  scrollRef,
+  children,
+}: PropsWithChildren<ScreenFrameProps>) {
+  const insets = useSafeAreaInsets();
+  const contentStyle = useScreenContentStyle();
+  const safeAreaStyle = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  return (
+    <View style={styles.fill}>
+      <ScreenBackground />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.fill, safeAreaStyle]}
+      >
+        {header && <View style={[styles.column, styles.header]}>{header}</View>}
+        {isScrollable ? (
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="interactive"
+            contentContainerStyle={contentStyle}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer && (
+          <View
+            style={[
+              styles.column,
+              styles.footer,
+              { paddingBottom: insets.bottom + spacing.md },
+            ]}
+          >
+            {footer}
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: SCREEN_PADDING,
+  },
+  header: { paddingVertical: spacing.sm },
+  content: { flexGrow: 1, gap: 14, paddingTop: spacing.xs },
+  footer: { gap: spacing.sm, paddingTop: spacing.md },
+});

@@ -1,0 +1,2 @@
+export * from './moodEntry';
+export * from './severity';

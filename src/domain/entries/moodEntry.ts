@@ -1,0 +1,71 @@
+import {
+  applyUtcOffset,
+  toInstant,
+  toInstantAtOffset,
+  toZonedDateTime,
+  type LocalDateTime,
+  type LocalTime,
+  type ZonedDateTime,
+} from '../date';
+import { MAX_MOOD_NOTE_LENGTH, type Mood, type MoodEntry } from '../model';
+import { isWithinLength } from '../text';
+
+export interface MoodDraft extends Mood, LocalDateTime {
+  note: string;
+}
+
+export type MoodIssue = 'noteTooLong' | 'futureTime';
+
+/** Returns the clock time at which the entry was recorded, wherever the device is now. */
+export function getEntryTime(entry: MoodEntry): LocalTime {
+  return applyUtcOffset(entry.recordedAt, entry.utcOffsetMinutes).time;
+}
+
+export function toMoodDraft(entry: MoodEntry): MoodDraft {
+  const { kind, level, note, date } = entry;
+  return { kind, level, note, date, time: getEntryTime(entry) };
+}
+
+/** Returns the most recently recorded of `entries`, which are in the repository's order. */
+export function getLatestEntry(
+  entries: readonly MoodEntry[],
+): MoodEntry | null {
+  return entries[entries.length - 1] ?? null;
+}
+
+/**
+ * Resolves the date and time of `draft`. An entry that stays on its day keeps its UTC offset,
+ * and an unchanged time keeps its seconds, so neither travel nor an edit reorders entries.
+ */
+export function resolveEntryTime(
+  draft: LocalDateTime,
+  originalEntry: MoodEntry | null,
+  now: ZonedDateTime,
+  timeZone: string,
+): ZonedDateTime {
+  if (originalEntry?.date === draft.date) {
+    const { recordedAt, utcOffsetMinutes } = originalEntry;
+    const isUnchanged = getEntryTime(originalEntry) === draft.time;
+    return applyUtcOffset(
+      isUnchanged ? recordedAt : toInstantAtOffset(draft, utcOffsetMinutes),
+      utcOffsetMinutes,
+    );
+  }
+  if (draft.date === now.date && draft.time === now.time) {
+    return now;
+  }
+  return toZonedDateTime(toInstant(draft, timeZone), timeZone);
+}
+
+export function validateMoodEntry(
+  entry: MoodEntry,
+  originalEntry: MoodEntry | null,
+  now: ZonedDateTime,
+): MoodIssue | null {
+  if (!isWithinLength(entry.note, MAX_MOOD_NOTE_LENGTH)) {
+    return 'noteTooLong';
+  }
+  // An entry stays editable after the device clock was set back.
+  const isMoved = entry.recordedAt !== originalEntry?.recordedAt;
+  return isMoved && entry.recordedAt > now.instant ? 'futureTime' : null;
+}
