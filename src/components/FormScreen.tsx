@@ -5,6 +5,7 @@ import type { FormExit } from '../hooks/useFormExit';
 import { Button } from './Button';
 import { ConfirmSheet } from './ConfirmSheet';
 import { IconButton } from './IconButton';
+import { InlineError } from './InlineError';
 import { Screen } from './Screen';
 
 interface Deletion {
@@ -21,6 +22,8 @@ interface FormScreenProps {
   formExit: FormExit;
   onSave(): void;
   isSaving?: boolean;
+  /** Stands above the Save button, where it is visible at any scroll position. */
+  error?: string | null;
   /** Omit it for a new record. */
   deletion?: Deletion;
 }
@@ -31,6 +34,7 @@ export function FormScreen({
   formExit,
   onSave,
   isSaving,
+  error,
   deletion,
   children,
 }: PropsWithChildren<FormScreenProps>) {
@@ -57,11 +61,14 @@ export function FormScreen({
         )
       }
       footer={
-        <Button
-          label={t('common.actions.save')}
-          isBusy={isSaving}
-          onPress={saveOnce}
-        />
+        <>
+          <InlineError message={error} />
+          <Button
+            label={t('common.actions.save')}
+            isBusy={isSaving}
+            onPress={saveOnce}
+          />
+        </>
       }
     >
       {children}

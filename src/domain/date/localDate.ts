@@ -108,3 +108,7 @@ export function addMonths(date: LocalDate, monthCount: number): LocalDate {
   const monthEnd = getShiftedMonthEnd(date, monthCount);
   return getEarlierDate(monthEnd.slice(0, 8) + date.slice(8), monthEnd);
 }
+
+export function toDayRange(date: LocalDate): DateRange {
+  return { startDate: date, endDate: date };
+}

@@ -21,11 +21,6 @@ export function getEntryTime(entry: MoodEntry): LocalTime {
   return applyUtcOffset(entry.recordedAt, entry.utcOffsetMinutes).time;
 }
 
-export function toMoodDraft(entry: MoodEntry): MoodDraft {
-  const { kind, level, note, date } = entry;
-  return { kind, level, note, date, time: getEntryTime(entry) };
-}
-
 /** Returns the most recently recorded of `entries`, which are in the repository's order. */
 export function getLatestEntry(
   entries: readonly MoodEntry[],

@@ -1,5 +1,9 @@
 import type { Database } from '../../database/database';
-import type { LocalDate, ZonedDateTime } from '../../domain/date';
+import {
+  isLateNight,
+  type LocalDate,
+  type ZonedDateTime,
+} from '../../domain/date';
 import {
   TABLE_NAMES,
   type Diary,
@@ -19,6 +23,7 @@ type ResidentTables = Pick<
 export interface DiarySlice extends ResidentTables, ServiceContext {
   localization: Localization;
   currentDate: LocalDate;
+  isLateNight: boolean;
   /** Increments with every committed write to the table. */
   revisions: Record<TableName, number>;
   /** Reads the clock and updates `currentDate`. Every action that needs the date or time calls it. */
@@ -54,6 +59,10 @@ function readResidentTables(
   };
 }
 
+function toClockState({ date, time }: ZonedDateTime) {
+  return { currentDate: date, isLateNight: isLateNight(time) };
+}
+
 export function createDiarySlice(
   set: (changes: Partial<DiarySlice>) => void,
   get: () => DiarySlice,
@@ -64,15 +73,19 @@ export function createDiarySlice(
     adapters,
     database,
     localization: initialLocalization,
-    currentDate: readClock(adapters.clock).date,
+    ...toClockState(readClock(adapters.clock)),
     revisions: Object.fromEntries(
       TABLE_NAMES.map(name => [name, 0]),
     ) as DiarySlice['revisions'],
 
     syncClock() {
       const now = readClock(adapters.clock);
-      if (now.date !== get().currentDate) {
-        set({ currentDate: now.date });
+      const clockState = toClockState(now);
+      if (
+        clockState.currentDate !== get().currentDate ||
+        clockState.isLateNight !== get().isLateNight
+      ) {
+        set(clockState);
       }
       return now;
     },
