@@ -21,7 +21,7 @@ const SERVICE = 'app.ebbnote.lock';
 const SECRET = 'unlocked';
 const FIRST_API_LEVEL_WITH_PASSCODE_PROMPT = 30;
 
-const UNPROTECTED_STORAGE_TYPES = [
+const UNPROTECTED_STORAGE_TYPES: Result['storage'][] = [
   STORAGE_TYPE.AES_CBC,
   STORAGE_TYPE.AES_GCM_NO_AUTH,
 ];

@@ -1,0 +1,133 @@
+import { Platform } from 'react-native';
+import {
+  ACCESS_CONTROL,
+  ERROR_CODE,
+  getGenericPassword,
+  resetGenericPassword,
+  setGenericPassword,
+  STORAGE_TYPE,
+} from 'react-native-keychain';
+import {
+  describeEachPlatform,
+  describePlatform,
+} from '../../../test/support/platforms';
+import { createAuthenticator } from './authenticator';
+
+jest.mock('react-native-keychain', () => ({
+  ...jest.requireActual('react-native-keychain/src/enums'),
+  getGenericPassword: jest.fn(),
+  setGenericPassword: jest.fn(),
+  resetGenericPassword: jest.fn(),
+}));
+
+const PROMPT = { title: 'Unlock', cancelLabel: 'Not now' };
+const UNPROTECTED_RESULT = { storage: STORAGE_TYPE.AES_GCM_NO_AUTH };
+const authenticator = createAuthenticator();
+
+function createError(code) {
+  return Object.assign(new Error(code), { code });
+}
+
+beforeEach(() => {
+  [getGenericPassword, setGenericPassword, resetGenericPassword].forEach(
+    method => method.mockReset(),
+  );
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+describeEachPlatform(platform => {
+  beforeEach(() => {
+    const storage = platform === 'ios' ? 'keychain' : STORAGE_TYPE.AES_GCM;
+    setGenericPassword.mockResolvedValue({ storage });
+    getGenericPassword.mockResolvedValue({ storage });
+  });
+
+  it('enrolls a secret behind biometrics or the passcode, and reads it back', async () => {
+    expect(await authenticator.enroll(PROMPT)).toBe('authenticated');
+    const options = setGenericPassword.mock.lastCall[2];
+    expect(options).toMatchObject({
+      accessControl: ACCESS_CONTROL.BIOMETRY_ANY_OR_DEVICE_PASSCODE,
+      authenticationPrompt: { title: 'Unlock', cancel: 'Not now' },
+    });
+    expect(getGenericPassword).toHaveBeenCalledWith(options);
+  });
+
+  it('authenticates by reading the secret', async () => {
+    expect(await authenticator.authenticate(PROMPT)).toBe('authenticated');
+    expect(setGenericPassword).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    [ERROR_CODE.AUTH_CANCELED, 'cancelled'],
+    [ERROR_CODE.AUTH_ERROR, 'failed'],
+    [ERROR_CODE.BIOMETRIC_LOCKOUT, 'failed'],
+    [ERROR_CODE.BIOMETRIC_TEMPORARILY_UNAVAILABLE, 'failed'],
+    [ERROR_CODE.AUTH_INTERACTION_NOT_ALLOWED, 'failed'],
+    [undefined, 'failed'],
+  ])('maps %s to %s and keeps the secret', async (code, expected) => {
+    getGenericPassword.mockRejectedValue(createError(code));
+    expect(await authenticator.authenticate(PROMPT)).toBe(expected);
+    expect(resetGenericPassword).not.toHaveBeenCalled();
+  });
+
+  it('fails when every read ends in an internal error', async () => {
+    getGenericPassword.mockRejectedValue(
+      createError(ERROR_CODE.INTERNAL_ERROR),
+    );
+    expect(await authenticator.authenticate(PROMPT)).toBe('failed');
+  });
+
+  it('still prompts when the secret is missing', async () => {
+    getGenericPassword
+      .mockResolvedValueOnce(false)
+      .mockRejectedValueOnce(createError(ERROR_CODE.AUTH_CANCELED));
+    expect(await authenticator.authenticate(PROMPT)).toBe('cancelled');
+  });
+
+  it('replaces a secret that a passcode change invalidated', async () => {
+    getGenericPassword.mockRejectedValueOnce(
+      createError(ERROR_CODE.AUTH_INVALIDATED),
+    );
+    expect(await authenticator.authenticate(PROMPT)).toBe('authenticated');
+    expect(setGenericPassword).toHaveBeenCalledTimes(1);
+  });
+});
+
+describePlatform('ios', () => {
+  it('is unavailable after the passcode is removed', async () => {
+    getGenericPassword.mockResolvedValue(false);
+    setGenericPassword.mockRejectedValue(
+      createError(ERROR_CODE.PASSCODE_NOT_SET),
+    );
+    expect(await authenticator.authenticate(PROMPT)).toBe('unavailable');
+  });
+});
+
+describePlatform('android', () => {
+  it.each([
+    [29, 'biometricsRequired'],
+    [30, 'unavailable'],
+  ])(
+    'refuses unprotected storage on API level %i as %s',
+    async (apiLevel, expected) => {
+      jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
+      setGenericPassword.mockResolvedValue(UNPROTECTED_RESULT);
+      expect(await authenticator.enroll(PROMPT)).toBe(expected);
+    },
+  );
+
+  it('does not accept a read from unprotected storage', async () => {
+    getGenericPassword.mockResolvedValueOnce(UNPROTECTED_RESULT);
+    setGenericPassword.mockRejectedValue(createError(ERROR_CODE.AUTH_CANCELED));
+    expect(await authenticator.authenticate(PROMPT)).toBe('cancelled');
+  });
+
+  it('is unavailable after the screen lock is removed', async () => {
+    getGenericPassword.mockRejectedValue(
+      createError(ERROR_CODE.AUTH_INVALIDATED),
+    );
+    setGenericPassword.mockResolvedValue(UNPROTECTED_RESULT);
+    expect(await authenticator.authenticate(PROMPT)).toBe('unavailable');
+  });
+});
