@@ -79,7 +79,7 @@ export function CheckInScreen({
       <RowGroup>
         <LinkRow
           icon={LifeBuoy}
-          label={t('today.getHelp')}
+          label={t('help.title')}
           description={t('checkIn.helpDescription')}
           onPress={() => navigation.navigate('Help')}
         />

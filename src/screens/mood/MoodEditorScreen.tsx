@@ -15,12 +15,12 @@ export function MoodEditorScreen({
   const { t } = useTranslation();
   const currentDate = useAppStore(state => state.currentDate);
   const {
-    form,
+    values,
     issue,
     originalEntry,
     formExit,
-    changeForm,
-    saveEntry,
+    changeValues,
+    submitForm,
     deleteEntry,
   } = useMoodEditor(params?.entryId, params?.date);
 
@@ -42,13 +42,13 @@ export function MoodEditorScreen({
       error={
         issue && issue !== 'noteTooLong' ? t(`entries.editor.${issue}`) : null
       }
-      onSave={saveEntry}
+      onSave={submitForm}
       deletion={deletion ?? undefined}
     >
       <Card role="radiogroup" aria-label={t('today.moodQuestion')}>
         <MoodPicker
-          selectedMood={form.mood}
-          onPress={mood => changeForm({ mood })}
+          selectedMood={values.mood}
+          onPress={mood => changeValues({ mood })}
         />
       </Card>
       <TextField
@@ -57,19 +57,19 @@ export function MoodEditorScreen({
         label={t('entries.editor.note')}
         placeholder={t('entries.editor.notePlaceholder')}
         maxLength={MAX_MOOD_NOTE_LENGTH}
-        value={form.note}
-        onChangeText={note => changeForm({ note })}
+        value={values.note}
+        onChangeText={note => changeValues({ note })}
       />
       <DateField
         label={t('entries.editor.date')}
-        value={form.date}
+        value={values.date}
         maximumDate={currentDate}
-        onChange={date => changeForm({ date })}
+        onChange={date => changeValues({ date })}
       />
       <TimeField
         label={t('entries.editor.time')}
-        value={form.time}
-        onChange={time => changeForm({ time })}
+        value={values.time}
+        onChange={time => changeValues({ time })}
       />
     </FormScreen>
   );

@@ -28,7 +28,7 @@ export function TodayScreen() {
             variant="outline"
             shape="pill"
             icon={LifeBuoy}
-            label={t('today.getHelp')}
+            label={t('help.title')}
             onPress={() => navigation.navigate('Help')}
           />
           <IconButton

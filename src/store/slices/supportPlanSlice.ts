@@ -1,7 +1,31 @@
+import type { SupportPlan } from '../../domain/model';
+import {
+  validateSupportPlan,
+  type SupportPlanIssue,
+} from '../../domain/support';
+import { sanitizeText } from '../../domain/text';
 import type { SliceCreator } from './sliceCreator';
 
-export interface SupportPlanSlice {}
+export interface SupportPlanSlice {
+  /** Returns null once saved. */
+  saveSupportPlan(draft: SupportPlan): SupportPlanIssue | null;
+}
 
-export const createSupportPlanSlice: SliceCreator<
-  SupportPlanSlice
-> = () => ({});
+export const createSupportPlanSlice: SliceCreator<SupportPlanSlice> = (
+  _set,
+  _get,
+  { commitWrite },
+) => ({
+  saveSupportPlan(draft) {
+    const plan = {
+      contactName: sanitizeText(draft.contactName),
+      contactPhone: sanitizeText(draft.contactPhone),
+      planText: sanitizeText(draft.planText),
+    };
+    const issue = validateSupportPlan(plan);
+    if (!issue) {
+      commitWrite(['supportPlan'], database => database.supportPlan.save(plan));
+    }
+    return issue;
+  },
+});

@@ -1,5 +1,39 @@
+import { sanitizeText } from '../../domain/text';
+import {
+  validateTreatment,
+  type TreatmentDraft,
+  type TreatmentIssue,
+} from '../../domain/treatment';
+import { createId } from '../../services/createId';
 import type { SliceCreator } from './sliceCreator';
 
-export interface TreatmentSlice {}
+export interface TreatmentSlice {
+  /** Without `id`, it adds a treatment. Returns null once saved. */
+  saveTreatment(draft: TreatmentDraft, id?: string): TreatmentIssue | null;
+  deleteTreatment(id: string): void;
+}
 
-export const createTreatmentSlice: SliceCreator<TreatmentSlice> = () => ({});
+export const createTreatmentSlice: SliceCreator<TreatmentSlice> = (
+  _set,
+  _get,
+  { commitWrite },
+) => ({
+  saveTreatment(draft, id = createId()) {
+    const treatment = {
+      ...draft,
+      id,
+      name: sanitizeText(draft.name),
+      dose: sanitizeText(draft.dose),
+    };
+    const issue = validateTreatment(treatment);
+    if (!issue) {
+      commitWrite(['treatments'], database =>
+        database.treatments.save(treatment),
+      );
+    }
+    return issue;
+  },
+
+  deleteTreatment: id =>
+    commitWrite(['treatments'], database => database.treatments.remove(id)),
+});

@@ -1,0 +1,2 @@
+export * from './crisisLines';
+export * from './supportPlan';
