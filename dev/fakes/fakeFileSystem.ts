@@ -18,14 +18,6 @@ export function createFakeFileSystem(disk: FakeDisk): FileSystem {
     }
   }
 
-  // iOS does not overwrite on copy or move.
-  function assertNewDestination(path: string): void {
-    assertWritable(path);
-    if (disk.hasPath(path)) {
-      throw new Error(`EEXIST: "${path}" already exists`);
-    }
-  }
-
   return {
     privateDirectory: PRIVATE_DIRECTORY,
     cacheDirectory: CACHE_DIRECTORY,
@@ -43,11 +35,11 @@ export function createFakeFileSystem(disk: FakeDisk): FileSystem {
       disk.writeFile(path, text);
     },
     async copyFile(sourcePath, destinationPath) {
-      assertNewDestination(destinationPath);
+      assertWritable(destinationPath);
       disk.writeFile(destinationPath, disk.readBytes(sourcePath));
     },
     async moveFile(sourcePath, destinationPath) {
-      assertNewDestination(destinationPath);
+      assertWritable(destinationPath);
       disk.setFile(destinationPath, disk.getFile(sourcePath));
       disk.removePath(sourcePath);
     },

@@ -16,6 +16,7 @@ const PRAGMA_ASSIGNMENT_PATTERN = /^\s*PRAGMA\s+(?!user_version)\w+\s*=/i;
 export interface SqlJsDriver extends SqlDriver {
   /** Statements that match throw an I/O error. For all writes, set `disk.isFull`. */
   failurePattern: RegExp | null;
+  getOpenConnection(fileName: string): SqlConnection | undefined;
   /** Closes every connection, as the end of the process does. */
   closeAllConnections(): void;
 }
@@ -118,6 +119,7 @@ export function createSqlJsDriver(
         },
       };
     },
+    getOpenConnection: fileName => connections.get(fileName),
     closeAllConnections() {
       connections.forEach(connection => connection.close());
       connections.clear();

@@ -1,0 +1,16 @@
+import { DATABASE_FILE_NAME } from '../../src/database/database';
+import { createSettingsRepository } from '../../src/database/repositories/settingsRepository';
+import { selectLanguage } from '../../src/i18n/languages';
+import type { FakeAdapters } from '../fakes/fakeAdapters';
+
+/** The browser chooses between Japanese, Korean and Chinese glyphs by the `lang` attribute. */
+export function updateDocumentLanguage({
+  deviceLocale,
+  sqlDriver,
+}: FakeAdapters): void {
+  const connection = sqlDriver.getOpenConnection(DATABASE_FILE_NAME);
+  const settings = connection && createSettingsRepository(connection).read();
+  document.documentElement.lang =
+    settings?.language ??
+    selectLanguage(deviceLocale.getPreferences().languageTags);
+}

@@ -1,0 +1,34 @@
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+import { readdirSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import type { PreviewQuery } from '../../dev/previewQuery';
+import type { Localization } from '../../src/i18n/localization';
+
+const CATALOG_DIRECTORY = join(__dirname, '../screens');
+
+/** Each file in test/screens exports a list of these as `states`. */
+export interface ScreenState {
+  name: string;
+  /** The defaults are the `empty` scenario at 14:05 on 21 March 2027. */
+  query?: PreviewQuery;
+  /** Navigates from the launch screen. Find controls with `t`, so that the state opens in every locale. */
+  open?(page: Page, t: TFunction, localization: Localization): Promise<unknown>;
+  /** Captures all of the scrolling content instead of one screenful. */
+  isFullHeight?: boolean;
+}
+
+/** Returns every state, with its file's name as a prefix: `today-sixMonths`. */
+export function listScreenStates(): ScreenState[] {
+  return readdirSync(CATALOG_DIRECTORY)
+    .filter(fileName => fileName.endsWith('.ts'))
+    .flatMap(fileName => {
+      const { states }: { states: ScreenState[] } = require(
+        join(CATALOG_DIRECTORY, fileName),
+      );
+      return states.map(state => ({
+        ...state,
+        name: `${basename(fileName, '.ts')}-${state.name}`,
+      }));
+    });
+}
