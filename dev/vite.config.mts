@@ -28,6 +28,7 @@ export default defineConfig(({ mode }) => ({
     emptyOutDir: true,
     chunkSizeWarningLimit: Infinity,
     reportCompressedSize: false,
-    rolldownOptions: { moduleTypes },
+    // The libraries' "use client" directives only matter to server rendering.
+    rolldownOptions: { moduleTypes, checks: { moduleLevelDirective: false } },
   },
 }));
