@@ -1,6 +1,7 @@
 import { Text, type TextProps } from 'react-native';
 import { useTheme } from '../hooks/useTheme';
 import type { ColorName, FontWeight, TextVariant } from '../theme';
+import { useReadableTextColor } from './ScreenBackground';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -18,13 +19,14 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const { colors, getTextStyle } = useTheme();
+  const colorName = useReadableTextColor(color);
   return (
     <Text
       // The theme applies the system font scale, so that layouts can adapt to it too.
       allowFontScaling={false}
       style={[
         getTextStyle(variant, weight),
-        { color: colors[color], textAlign: align },
+        { color: colors[colorName], textAlign: align },
         style,
       ]}
       {...textProps}

@@ -12,6 +12,7 @@ import { useAccessibilityState } from '../hooks/useAccessibilityState';
 import { useTheme } from '../hooks/useTheme';
 import { MAX_CONTENT_WIDTH, radius, SCREEN_PADDING, spacing } from '../theme';
 import { AppText } from './AppText';
+import { OpaqueSurface } from './ScreenBackground';
 
 /** A sheet has its own window, above the lock screen, so it must not render while the app is locked. */
 export const IsLockedContext = createContext(false);
@@ -87,15 +88,17 @@ export function BottomSheet({
             { paddingBottom: insets.bottom + spacing.xl },
           ]}
         >
-          <AppText role="heading" variant="title" align="center">
-            {title}
-          </AppText>
-          {message !== undefined && (
-            <AppText color="textMuted" align="center" style={styles.message}>
-              {message}
+          <OpaqueSurface>
+            <AppText role="heading" variant="title" align="center">
+              {title}
             </AppText>
-          )}
-          {children}
+            {message !== undefined && (
+              <AppText color="textMuted" align="center" style={styles.message}>
+                {message}
+              </AppText>
+            )}
+            {children}
+          </OpaqueSurface>
         </ScrollView>
       </KeyboardAvoidingView>
     </Modal>

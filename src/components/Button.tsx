@@ -1,3 +1,4 @@
+import { Fragment } from 'react';
 import {
   ActivityIndicator,
   StyleSheet,
@@ -8,6 +9,7 @@ import { useTheme } from '../hooks/useTheme';
 import { MIN_TOUCH_SIZE, radius, spacing, type ColorName } from '../theme';
 import { AppText } from './AppText';
 import type { Icon } from './icon';
+import { OpaqueSurface } from './ScreenBackground';
 import { Touchable } from './Touchable';
 
 interface ButtonPreset {
@@ -55,6 +57,7 @@ export function Button({
     backgroundColor: fill && colors[fill],
     borderColor: border ? colors[border] : 'transparent',
   };
+  const LabelSurface = fill ? OpaqueSurface : Fragment;
   return (
     <Touchable
       aria-label={label}
@@ -65,15 +68,17 @@ export function Button({
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[text]} />}
       {!isBusy && LeadingIcon && <LeadingIcon size={18} color={colors[text]} />}
-      <AppText
-        variant={shape === 'pill' ? 'footnote' : 'label'}
-        weight="semibold"
-        color={text}
-        align="center"
-        style={styles.label}
-      >
-        {label}
-      </AppText>
+      <LabelSurface>
+        <AppText
+          variant={shape === 'pill' ? 'footnote' : 'label'}
+          weight="semibold"
+          color={text}
+          align="center"
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+      </LabelSurface>
     </Touchable>
   );
 }

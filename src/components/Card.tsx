@@ -3,6 +3,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useTheme } from '../hooks/useTheme';
 import { radius, spacing } from '../theme';
 import { AppText } from './AppText';
+import { OpaqueSurface } from './ScreenBackground';
 
 interface CardProps extends ViewProps {
   title?: string;
@@ -27,15 +28,17 @@ export function Card({
       ]}
       {...viewProps}
     >
-      {title !== undefined && (
-        <View style={styles.header}>
-          <AppText role="heading" variant="heading" style={styles.title}>
-            {title}
-          </AppText>
-          {accessory}
-        </View>
-      )}
-      {children}
+      <OpaqueSurface>
+        {title !== undefined && (
+          <View style={styles.header}>
+            <AppText role="heading" variant="heading" style={styles.title}>
+              {title}
+            </AppText>
+            {accessory}
+          </View>
+        )}
+        {children}
+      </OpaqueSurface>
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { useTheme } from '../hooks/useTheme';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../theme';
 import { AppText } from './AppText';
 import type { Icon } from './icon';
+import { OpaqueSurface } from './ScreenBackground';
 import { Touchable } from './Touchable';
 
 interface Segment<Value> {
@@ -60,14 +61,16 @@ export function SegmentedControl<Value extends string | number>({
               {SegmentIcon ? (
                 <SegmentIcon size={18} color={colors[color]} />
               ) : (
-                <AppText
-                  variant="footnote"
-                  weight="semibold"
-                  color={color}
-                  align="center"
-                >
-                  {segmentLabel}
-                </AppText>
+                <OpaqueSurface>
+                  <AppText
+                    variant="footnote"
+                    weight="semibold"
+                    color={color}
+                    align="center"
+                  >
+                    {segmentLabel}
+                  </AppText>
+                </OpaqueSurface>
               )}
             </Touchable>
           );

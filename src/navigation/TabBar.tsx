@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import type { Icon } from '../components/icon';
+import { OpaqueSurface } from '../components/ScreenBackground';
 import { Touchable } from '../components/Touchable';
 import { useTheme } from '../hooks/useTheme';
 import { MAX_CONTENT_WIDTH, radius, spacing } from '../theme';
@@ -66,14 +67,16 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   function renderTabs(names: (keyof TabRoutes)[]) {
     return (
       <View role="tablist" style={styles.tabs}>
-        {names.map(name => (
-          <Tab
-            key={name}
-            name={name}
-            isSelected={state.routeNames[state.index] === name}
-            onPress={() => navigation.navigate(name)}
-          />
-        ))}
+        <OpaqueSurface>
+          {names.map(name => (
+            <Tab
+              key={name}
+              name={name}
+              isSelected={state.routeNames[state.index] === name}
+              onPress={() => navigation.navigate(name)}
+            />
+          ))}
+        </OpaqueSurface>
       </View>
     );
   }
