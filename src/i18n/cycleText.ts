@@ -1,4 +1,5 @@
 import type { CycleStatus, PredictionRange } from '../domain/cycle';
+import type { LocalDate } from '../domain/date';
 import type { Localization } from './localization';
 
 export interface CountdownText {
@@ -63,6 +64,27 @@ export function getLikelyRangeText(
     start: formatDate(earliestDate, 'dayMonth'),
     end: formatDate(latestDate, 'dayMonth'),
   });
+}
+
+/** The likely range, or a calm line once the period is late. Null without a prediction. */
+export function getPredictionNoteText(
+  { predictionRange, predictedStarts: [predictedStart] }: CycleStatus,
+  currentDate: LocalDate,
+  localization: Localization,
+): string | null {
+  const { t, formatDate } = localization;
+  if (!predictionRange || !predictedStart) {
+    return null;
+  }
+  if (currentDate <= predictedStart) {
+    return getLikelyRangeText(predictionRange, localization);
+  }
+  const { latestDate } = predictionRange;
+  return currentDate <= latestDate
+    ? t('cycle.lateInRange', { date: formatDate(latestDate, 'dayMonth') })
+    : t('cycle.lateAfterRange', {
+        date: formatDate(predictedStart, 'dayMonth'),
+      });
 }
 
 /** "PMS, 5 days until period, Day 24 of cycle", for screen readers. */

@@ -1,5 +1,14 @@
-import { addDays, getEarlierDate, type LocalDate } from '../date';
-import type { PeriodDates, PeriodRecord } from '../model';
+import {
+  addDays,
+  getDaysBetween,
+  getEarlierDate,
+  type LocalDate,
+} from '../date';
+import {
+  MAX_PERIOD_LENGTH,
+  type PeriodDates,
+  type PeriodRecord,
+} from '../model';
 import { getAveragePeriodLength } from './averages';
 import { sortPeriods } from './periodSearch';
 
@@ -18,6 +27,18 @@ export function suggestEndDate(
   return getEarlierDate(
     addDays(startDate, getAveragePeriodLength(periods) - 1),
     latestEndDate,
+  );
+}
+
+/** True if a period from `startDate` would be the latest one and could still be going on `currentDate`. */
+export function canStayOpen(
+  startDate: LocalDate,
+  periods: readonly PeriodDates[],
+  currentDate: LocalDate,
+): boolean {
+  return (
+    getDaysBetween(startDate, currentDate) < MAX_PERIOD_LENGTH &&
+    periods.every(period => period.startDate <= startDate)
   );
 }
 

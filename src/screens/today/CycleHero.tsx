@@ -1,0 +1,149 @@
+import Droplet from 'lucide-react-native/icons/droplet';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { CycleRing } from '../../components/CycleRing';
+import { PhaseBadge } from '../../components/PhaseBadge';
+import { REQUIRED_PERIOD_COUNT, type CycleStatus } from '../../domain/cycle';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useTheme } from '../../hooks/useTheme';
+import {
+  getCountdownText,
+  getCycleDayText,
+  getPhaseText,
+} from '../../i18n/cycleText';
+import { SCREEN_PADDING, spacing } from '../../theme';
+
+const RING_HEIGHT_RATIO = 0.26;
+const MIN_RING_SIZE = 180;
+const MAX_RING_SIZE = 280;
+/** Below this size, or with large text, the details move from the center to below the ring. */
+const FULL_CENTER_RING_SIZE = 200;
+
+interface StatusProps {
+  status: CycleStatus;
+}
+
+function useRingSize(): number {
+  const { width, height } = useWindowDimensions();
+  const { hasLargeText } = useTheme();
+  const preferredSize = hasLargeText
+    ? MAX_RING_SIZE
+    : Math.max(Math.round(height * RING_HEIGHT_RATIO), MIN_RING_SIZE);
+  return Math.min(preferredSize, MAX_RING_SIZE, width - 2 * SCREEN_PADDING);
+}
+
+function PeriodDrops({ periodCount }: { periodCount: number }) {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.drops}>
+      {Array.from({ length: REQUIRED_PERIOD_COUNT }, (_, index) => (
+        <Droplet
+          key={index}
+          size={17}
+          color={index < periodCount ? colors.menstrual : colors.textMuted}
+          fill={index < periodCount ? colors.menstrual : 'none'}
+        />
+      ))}
+    </View>
+  );
+}
+
+function Headline({ status }: StatusProps) {
+  const localization = useLocalization();
+  const { headline, caption, sentence } = getCountdownText(
+    status,
+    localization,
+  );
+  if (status.daysUntilPeriod !== null && status.daysUntilPeriod > 0) {
+    return (
+      <View>
+        <AppText
+          variant="hero"
+          align="center"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {headline}
+        </AppText>
+        <AppText variant="label" align="center">
+          {caption}
+        </AppText>
+      </View>
+    );
+  }
+
+  let title: string | null = sentence;
+  if (hasReasonDetail(status)) {
+    title =
+      status.phase === 'unknown'
+        ? getPhaseText(status, localization)
+        : getCycleDayText(status, localization);
+  }
+  return (
+    <AppText
+      variant="title"
+      align="center"
+      numberOfLines={3}
+      adjustsFontSizeToFit
+      style={styles.title}
+    >
+      {title}
+    </AppText>
+  );
+}
+
+/** A pause is the headline itself. Every other reason for no prediction is a detail under it. */
+function hasReasonDetail({ noPredictionReason }: CycleStatus): boolean {
+  return noPredictionReason !== null && noPredictionReason !== 'paused';
+}
+
+function Details({ status }: StatusProps) {
+  const localization = useLocalization();
+  const hasReason = hasReasonDetail(status);
+  const isCycleDayHeadline = hasReason && status.phase !== 'unknown';
+  const lines = [
+    hasReason && getCountdownText(status, localization).sentence,
+    !isCycleDayHeadline && getCycleDayText(status, localization),
+  ].filter(line => typeof line === 'string');
+  return (
+    <View>
+      {lines.map(line => (
+        <AppText key={line} variant="footnote" color="textMuted" align="center">
+          {line}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+/** The ring, with the phase, the countdown and the cycle day. */
+export function CycleHero({ status }: StatusProps) {
+  const size = useRingSize();
+  const { hasLargeText } = useTheme();
+  const hasFullCenter = size >= FULL_CENTER_RING_SIZE && !hasLargeText;
+  const badge = status.phase !== 'unknown' && (
+    <PhaseBadge phase={status.phase} />
+  );
+  return (
+    <>
+      <CycleRing status={status} size={size}>
+        <View style={styles.center}>
+          {!hasLargeText && badge}
+          <Headline status={status} />
+          {status.noPredictionReason === 'tooFewPeriods' && (
+            <PeriodDrops periodCount={status.periodCount} />
+          )}
+          {hasFullCenter && <Details status={status} />}
+        </View>
+      </CycleRing>
+      {hasLargeText && badge}
+      {!hasFullCenter && <Details status={status} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  center: { alignSelf: 'stretch', alignItems: 'center', gap: 6 },
+  title: { maxWidth: '96%' },
+  drops: { flexDirection: 'row', gap: spacing.xs },
+});

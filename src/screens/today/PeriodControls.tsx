@@ -1,0 +1,132 @@
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import Droplet from 'lucide-react-native/icons/droplet';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Share from 'lucide-react-native/icons/share';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { CyclePrompt } from '../../components/CyclePrompt';
+import { LongCyclePrompt } from '../../components/LongCyclePrompt';
+import { PeriodEndSheet } from '../../components/PeriodEndSheet';
+import {
+  getCurrentPeriodAction,
+  isPeriodDue,
+  suggestEndDate,
+  type CycleStatus,
+} from '../../domain/cycle';
+import type { PeriodRecord } from '../../domain/model';
+import { useAppStore, useAppStoreApi } from '../../hooks/useAppStore';
+import { useLocalization } from '../../hooks/useLocalization';
+import { usePeriodActions } from '../../hooks/usePeriodActions';
+import { useSinglePress } from '../../hooks/useSinglePress';
+import { spacing } from '../../theme';
+
+const END_BUTTON = { labelKey: 'end', icon: Check } as const;
+const PERIOD_BUTTONS = {
+  start: { labelKey: 'start', icon: Droplet },
+  end: END_BUTTON,
+  askEnd: END_BUTTON,
+  confirmEnd: END_BUTTON,
+  reopen: { labelKey: 'reopen', icon: RotateCcw },
+} as const;
+
+interface ForgottenEndPromptProps {
+  period: PeriodRecord;
+  actions: ReturnType<typeof usePeriodActions>;
+}
+
+function ForgottenEndPrompt({ period, actions }: ForgottenEndPromptProps) {
+  const { t, formatDate } = useLocalization();
+  const endDate = useAppStore(state =>
+    suggestEndDate(period.startDate, state.periods, state.currentDate),
+  );
+  return (
+    <CyclePrompt
+      message={t('periods.today.stillOpen', {
+        date: formatDate(period.startDate, 'dayMonth'),
+      })}
+    >
+      <Button
+        shape="pill"
+        label={t('periods.endSheet.endedOn', {
+          date: formatDate(endDate, 'dayMonth'),
+        })}
+        onPress={() => actions.endPeriod(period, endDate)}
+      />
+      <Button
+        shape="pill"
+        variant="outline"
+        label={t('periods.endSheet.pickDay')}
+        onPress={() =>
+          actions.endSheet.openSheet({
+            openPeriod: period,
+            startsWithDateField: true,
+          })
+        }
+      />
+    </CyclePrompt>
+  );
+}
+
+/** The period button, the Share button, and at most one question about the periods. */
+export function PeriodControls({ status }: { status: CycleStatus }) {
+  const { t } = useLocalization();
+  const navigation = useNavigation();
+  const store = useAppStoreApi();
+  const periods = useAppStore(state => state.periods);
+  const currentDate = useAppStore(state => state.currentDate);
+  const actions = usePeriodActions();
+
+  const pressPeriodButton = useSinglePress(() => {
+    const { date } = store.getState().syncClock();
+    const action = getCurrentPeriodAction(store.getState().periods, date);
+    switch (action.type) {
+      case 'start':
+        return actions.startPeriod(date);
+      case 'end':
+        return actions.endPeriod(action.period, date);
+      case 'reopen':
+        return actions.reopenPeriod(action.period);
+      case 'askEnd':
+      case 'confirmEnd':
+        return actions.endSheet.openSheet({ openPeriod: action.period });
+    }
+  });
+
+  const currentAction = getCurrentPeriodAction(periods, currentDate);
+  const { labelKey, icon } = PERIOD_BUTTONS[currentAction.type];
+  const isProminent = currentAction.type === 'start' && isPeriodDue(status);
+  return (
+    <>
+      <View style={styles.buttons}>
+        <Button
+          variant={isProminent ? 'primary' : 'secondary'}
+          icon={icon}
+          label={t(`periods.actions.${labelKey}`)}
+          onPress={pressPeriodButton}
+          style={styles.periodButton}
+        />
+        <Button
+          variant="secondary"
+          icon={Share}
+          label={t('periods.actions.share')}
+          onPress={() => navigation.navigate('Share')}
+          style={styles.shareButton}
+        />
+      </View>
+      {currentAction.type === 'confirmEnd' ? (
+        <ForgottenEndPrompt period={currentAction.period} actions={actions} />
+      ) : (
+        <LongCyclePrompt />
+      )}
+      <PeriodEndSheet sheet={actions.endSheet} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  // Share keeps its natural width beside the period button, and fills the row once it wraps.
+  periodButton: { flexGrow: 100, maxWidth: '100%' },
+  shareButton: { flexGrow: 1 },
+});
