@@ -67,7 +67,11 @@ function getIntensity(cycleDay: number, daysUntilPeriod: number): number {
 }
 
 /** Returns the days of `cycle` on which the user opened the diary. Half of the cycles have a gap. */
-export function listLoggedDays(cycle: Cycle, random: Random): CycleDay[] {
+export function listLoggedDays(
+  cycle: Cycle,
+  currentDate: LocalDate,
+  random: Random,
+): CycleDay[] {
   const cycleSeverity = random.getItem([0.7, 0.85, 1, 1]);
   const gapStart = random.getInteger(12, 16);
   const gapEnd = gapStart + random.getItem([0, 0, 3, 4]);
@@ -81,7 +85,10 @@ export function listLoggedDays(cycle: Cycle, random: Random): CycleDay[] {
         cycleSeverity * getIntensity(index + 1, daysUntilPeriod),
     };
   }).filter(
-    ({ cycleDay }) =>
-      (cycleDay < gapStart || cycleDay >= gapEnd) && random.getBoolean(0.93),
+    ({ cycleDay, date }) =>
+      date === currentDate ||
+      (date < currentDate &&
+        (cycleDay < gapStart || cycleDay >= gapEnd) &&
+        random.getBoolean(0.93)),
   );
 }

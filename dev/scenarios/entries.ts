@@ -56,6 +56,9 @@ const RATING_INCREASES: Partial<Record<CheckInItem, number>> = {
   lowMood: 2,
 };
 
+/** A day's moods fall in the morning, the afternoon and the evening, in that order. */
+const MOOD_INTERVAL_MINUTES = 5 * 60;
+
 export function createMoodEntries(
   { date, premenstrualIntensity }: CycleDay,
   random: Random,
@@ -67,16 +70,18 @@ export function createMoodEntries(
     timeZone,
   );
   const entryCount = random.getItem([1, 1, 2, 2, 3]);
-  return Array.from({ length: entryCount }, () => {
+  return Array.from({ length: entryCount }, (_, index) => {
     const isAnger = random.getBoolean(0.1 + 0.75 * premenstrualIntensity);
     const level = isAnger
       ? 1 +
         Math.floor(random.getFraction() * (1.2 + 1.8 * premenstrualIntensity))
       : random.getInteger(1, 3) +
         (premenstrualIntensity > 0 ? 0 : random.getInteger(0, 2));
+    const minutesAfterMorning =
+      (index + random.getFraction()) * MOOD_INTERVAL_MINUTES;
     const recordedAt =
       toInstantAtOffset(morning, utcOffsetMinutes) +
-      random.getInteger(0, 15 * 60) * MILLISECONDS_PER_MINUTE;
+      Math.floor(minutesAfterMorning) * MILLISECONDS_PER_MINUTE;
     return {
       id: random.getUuid(),
       kind: isAnger ? 'anger' : 'happiness',

@@ -32,9 +32,7 @@ export function createHistory(
   const cycles = createCycles(now.date, pastCycleCount, age =>
     getVariedCycle(age, random),
   );
-  const days = cycles
-    .flatMap(cycle => listLoggedDays(cycle, random))
-    .filter(({ date }) => date <= now.date);
+  const days = cycles.flatMap(cycle => listLoggedDays(cycle, now.date, random));
   const pastDays = days.filter(({ date }) => date < now.date);
   const symptomEntries = days.flatMap(day => createSymptomEntries(day, random));
   const symptomDates = new Set(symptomEntries.map(({ date }) => date));

@@ -14,8 +14,8 @@ function renderSheet(screenshots: Screenshot[], width: number): string {
       <img src="data:image/png;base64,${readFileSync(path, 'base64')}">
     </figure>`,
   );
-  return `<style>
-    body { display: flex; gap: ${GAP}px; width: max-content; margin: 0; padding: ${GAP}px; background: #d9d4ce; }
+  return `<!doctype html><style>
+    body { display: flex; align-items: start; gap: ${GAP}px; width: max-content; margin: 0; padding: ${GAP}px; background: #d9d4ce; }
     figure, img { display: block; width: ${width}px; margin: 0; }
     figcaption { margin-bottom: 8px; font: 600 14px sans-serif; }
   </style>${figures.join('')}`;
