@@ -187,11 +187,16 @@ export function getOverallVerdict(
   return verdicts.includes('noPattern') ? 'noPattern' : 'insufficientData';
 }
 
-/** Returns the mean of the known values for each of days −14 to 10, or null where none is known. */
+/** Returns the mean of the known values, or null if there is none. */
+export function getMeanOfKnown(values: readonly DayValue[]): number | null {
+  const knownValues = values.filter(value => value !== null);
+  const sum = knownValues.reduce((total, value) => total + value, 0);
+  return knownValues.length === 0 ? null : sum / knownValues.length;
+}
+
+/** Returns the mean over the cycles for each of days −14 to 10. */
 export function getAveragesByDay({ cycles }: ItemPattern): DayValue[] {
-  return Array.from({ length: WINDOW_DAY_COUNT }, (_, dayIndex) => {
-    const knownValues = cycles.flatMap(cycle => cycle.values[dayIndex] ?? []);
-    const sum = knownValues.reduce((total, value) => total + value, 0);
-    return knownValues.length === 0 ? null : sum / knownValues.length;
-  });
+  return Array.from({ length: WINDOW_DAY_COUNT }, (_, dayIndex) =>
+    getMeanOfKnown(cycles.map(cycle => cycle.values[dayIndex] ?? null)),
+  );
 }

@@ -6,7 +6,16 @@ import {
   type CycleOptions,
   type CyclePeriod,
 } from '../cycle';
-import { addDays, type DateRange, type LocalDate } from '../date';
+import {
+  addDays,
+  countDays,
+  getDaysBetween,
+  getEarlierDate,
+  getLaterDate,
+  type DateRange,
+  type LocalDate,
+} from '../date';
+import type { Treatment } from '../model';
 
 /** A run of days, as an index and a length within `PeriodWindow.range`. */
 export interface DaySpan {
@@ -98,4 +107,22 @@ export function isWindowComplete(
   currentDate: LocalDate,
 ): boolean {
   return range.endDate < currentDate;
+}
+
+/** Returns the days of `range` that a treatment covers, or null if it covers none. */
+export function getOverlapSpan(
+  range: DateRange,
+  treatment: Pick<Treatment, 'startDate' | 'endDate'>,
+): DaySpan | null {
+  const startDate = getLaterDate(range.startDate, treatment.startDate);
+  const endDate = getEarlierDate(
+    range.endDate,
+    treatment.endDate ?? range.endDate,
+  );
+  return startDate > endDate
+    ? null
+    : {
+        startIndex: getDaysBetween(range.startDate, startDate),
+        dayCount: countDays({ startDate, endDate }),
+      };
 }

@@ -1,0 +1,49 @@
+import { useCallback } from 'react';
+import type { Database } from '../../database/database';
+import { isTrackingPaused } from '../../domain/cycle';
+import type { TableName } from '../../domain/model';
+import {
+  getAngerTrend,
+  getPhaseTable,
+  getStatisticsRange,
+  rankSymptomDays,
+  type RangeMonthCount,
+} from '../../domain/statistics';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useCycleOptions } from '../../hooks/useCycleOptions';
+import { useDiaryQuery } from '../../hooks/useDiaryQuery';
+import { useLocalization } from '../../hooks/useLocalization';
+
+const STATISTICS_TABLES: readonly TableName[] = [
+  'moodEntries',
+  'symptomEntries',
+];
+
+/** Returns null for a range without entries. `phaseTable` is null while tracking is paused. */
+export function useStatistics(monthCount: RangeMonthCount) {
+  const periods = useAppStore(state => state.periods);
+  const currentDate = useAppStore(state => state.currentDate);
+  const options = useCycleOptions();
+  const { firstWeekday } = useLocalization();
+
+  const runQuery = useCallback(
+    (database: Database) => {
+      const range = getStatisticsRange(currentDate, monthCount);
+      const moodEntries = database.moodEntries.listInRange(range);
+      const symptomEntries = database.symptomEntries.listInRange(range);
+      if (moodEntries.length + symptomEntries.length === 0) {
+        return null;
+      }
+      const entries = { moodEntries, symptomEntries };
+      return {
+        angerTrend: getAngerTrend(moodEntries, range, firstWeekday),
+        symptomDays: rankSymptomDays(symptomEntries),
+        phaseTable: isTrackingPaused(currentDate, options)
+          ? null
+          : getPhaseTable(entries, periods, range, options),
+      };
+    },
+    [currentDate, firstWeekday, monthCount, options, periods],
+  );
+  return useDiaryQuery(STATISTICS_TABLES, runQuery);
+}
