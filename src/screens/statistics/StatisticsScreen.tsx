@@ -79,7 +79,7 @@ export function StatisticsScreen() {
   return (
     <TabScreen title={t('statistics.title')}>
       <PatternLinkCard />
-      <SegmentedControl
+      <SegmentedControl<RangeMonthCount>
         label={t('statistics.range')}
         segments={RANGE_MONTH_COUNTS.map(count => ({
           value: count,
