@@ -9,6 +9,7 @@ import { TabScreen } from '../../components/TabScreen';
 import { getDefaultCheckInDate } from '../../domain/date';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useLocalization } from '../../hooks/useLocalization';
+import { CheckInOffer } from './CheckInOffer';
 import { MoodCard } from './MoodCard';
 import { YesterdayRow } from './YesterdayRow';
 
@@ -46,6 +47,7 @@ export function TodayScreen() {
         date={getDefaultCheckInDate(currentDate, isLateNight)}
         label={isLateNight ? t('checkIn.yesterdayTitle') : t('checkIn.title')}
       />
+      <CheckInOffer />
     </TabScreen>
   );
 }

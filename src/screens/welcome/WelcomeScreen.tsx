@@ -3,6 +3,7 @@ import Download from 'lucide-react-native/icons/download';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AppMark } from '../../components/AppMark';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
@@ -34,6 +35,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
     >
       <View style={styles.content}>
         <View style={styles.hero}>
+          <AppMark size={64} />
           <Wordmark />
           <AppText role="heading" variant="display" align="center">
             {t('shell.welcome.title')}

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { useAppStore, useAppStoreApi } from '../../hooks/useAppStore';
+import { useAttemptWrite } from '../../hooks/useAttemptWrite';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useUpdateSettings } from '../../hooks/useUpdateSettings';
+
+const REMINDER_TIME = '21:00';
+
+/** Renders until it is answered or dismissed. Settings can turn the check-in on later. */
+export function CheckInOffer() {
+  const { t, formatTime } = useLocalization();
+  const navigation = useNavigation();
+  const { updateSettings, saveReminder, showToast } =
+    useAppStoreApi().getState();
+  const attemptWrite = useAttemptWrite();
+  const attemptUpdateSettings = useUpdateSettings();
+  const isAnswered = useAppStore(
+    ({ settings }) => settings.checkInEnabled || settings.checkInOfferDismissed,
+  );
+
+  function reportReminderState(isEnabled: boolean): void {
+    if (!isEnabled) {
+      showToast({
+        tone: 'error',
+        message: t('checkIn.offer.reminderOff'),
+        actions: [
+          {
+            label: t('checkIn.offer.openReminders'),
+            onPress: () => navigation.navigate('Reminders'),
+          },
+        ],
+      });
+    }
+  }
+
+  function startCheckIn(hasReminder: boolean): void {
+    attemptWrite(() => {
+      updateSettings({ checkInEnabled: true, checkInOfferDismissed: true });
+      navigation.navigate('CheckIn');
+      if (hasReminder) {
+        const message = t('checkIn.offer.reminderMessage');
+        saveReminder({
+          time: REMINDER_TIME,
+          message,
+          enabled: true,
+          cycleWindow: null,
+        }).then(reportReminderState);
+      }
+    });
+  }
+
+  if (isAnswered) {
+    return null;
+  }
+  return (
+    <Banner
+      icon={Stethoscope}
+      title={t('checkIn.offer.title')}
+      message={t('checkIn.offer.message', { time: formatTime(REMINDER_TIME) })}
+      onDismiss={() => attemptUpdateSettings({ checkInOfferDismissed: true })}
+    >
+      <Button
+        variant="outline"
+        label={t('checkIn.offer.startWithReminder')}
+        onPress={() => startCheckIn(true)}
+      />
+      <Button
+        variant="plain"
+        label={t('checkIn.offer.startWithoutReminder')}
+        onPress={() => startCheckIn(false)}
+      />
+    </Banner>
+  );
+}
