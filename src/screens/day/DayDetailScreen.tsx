@@ -10,6 +10,7 @@ import { useDayRecords } from '../../hooks/useDayRecords';
 import { useDayTitle } from '../../hooks/useDayTitle';
 import type { ScreenProps } from '../../navigation/routes';
 import { DayMoodsCard } from './DayMoodsCard';
+import { PeriodStatusCard } from './PeriodStatusCard';
 
 export function DayDetailScreen({ route }: ScreenProps<'DayDetail'>) {
   const { date } = route.params;
@@ -25,6 +26,7 @@ export function DayDetailScreen({ route }: ScreenProps<'DayDetail'>) {
 
   return (
     <Screen title={title}>
+      <PeriodStatusCard date={date} />
       {isFuture && !hasEntries ? (
         <EmptyState
           icon={CalendarClock}

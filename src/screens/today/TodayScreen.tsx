@@ -10,6 +10,7 @@ import { getDefaultCheckInDate } from '../../domain/date';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useLocalization } from '../../hooks/useLocalization';
 import { CheckInOffer } from './CheckInOffer';
+import { CycleSection } from './CycleSection';
 import { MoodCard } from './MoodCard';
 import { YesterdayRow } from './YesterdayRow';
 
@@ -41,6 +42,7 @@ export function TodayScreen() {
       }
     >
       {isLateNight && <YesterdayRow />}
+      <CycleSection />
       <MoodCard />
       <SymptomsCard />
       <CheckInRow
