@@ -1,3 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { ChoiceRow } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { LANGUAGES } from '../../domain/model';
+import { useAdapters } from '../../hooks/useAdapters';
+import { useAppStore } from '../../hooks/useAppStore';
+import { ThemeContext, useTheme } from '../../hooks/useTheme';
+import { useUpdateSettings } from '../../hooks/useUpdateSettings';
+import { LANGUAGE_NAMES, selectLanguage } from '../../i18n/languages';
+import { createTheme } from '../../theme';
+
 export function LanguageScreen() {
-  return null;
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const { deviceLocale } = useAdapters();
+  const override = useAppStore(state => state.settings.language);
+  const updateSettings = useUpdateSettings();
+  const deviceLanguage = selectLanguage(
+    deviceLocale.getPreferences().languageTags,
+  );
+  return (
+    <Screen title={t('settings.language.title')}>
+      <RowGroup>
+        <ChoiceRow
+          label={t('settings.language.device')}
+          value={LANGUAGE_NAMES[deviceLanguage]}
+          isSelected={override === null}
+          onPress={() => updateSettings({ language: null })}
+        />
+      </RowGroup>
+      <RowGroup>
+        {LANGUAGES.map(language => (
+          // Each name is set in the typeface of its own script.
+          <ThemeContext
+            key={language}
+            value={createTheme({ ...theme, language })}
+          >
+            <ChoiceRow
+              label={LANGUAGE_NAMES[language]}
+              isSelected={override === language}
+              onPress={() => updateSettings({ language })}
+            />
+          </ThemeContext>
+        ))}
+      </RowGroup>
+      <AppText variant="footnote" color="textMuted" align="center">
+        {t('settings.language.machineTranslated')}
+      </AppText>
+    </Screen>
+  );
 }

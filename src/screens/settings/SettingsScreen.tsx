@@ -1,3 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { TabScreen } from '../../components/TabScreen';
+import { AppearanceSection } from './AppearanceSection';
+import { DataSection } from './DataSection';
+import { GeneralSection } from './GeneralSection';
+import { RemindersAndPrivacySection } from './RemindersAndPrivacySection';
+import { SiblingAppsSection } from './SiblingAppsSection';
+import { TrackingSection } from './TrackingSection';
+
 export function SettingsScreen() {
-  return null;
+  const { t } = useTranslation();
+  return (
+    <TabScreen title={t('settings.title')}>
+      <AppearanceSection />
+      <RemindersAndPrivacySection />
+      <TrackingSection />
+      <DataSection />
+      <GeneralSection />
+      <SiblingAppsSection />
+    </TabScreen>
+  );
 }

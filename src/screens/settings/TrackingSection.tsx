@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import FileText from 'lucide-react-native/icons/file-text';
+import Pill from 'lucide-react-native/icons/pill';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useTranslation } from 'react-i18next';
+import { LinkRow, SwitchRow } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import type { Database } from '../../database/database';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useCycleStatus } from '../../hooks/useCycleStatus';
+import { useDiaryQuery } from '../../hooks/useDiaryQuery';
+import { useUpdateSettings } from '../../hooks/useUpdateSettings';
+
+const TREATMENT_TABLES = ['treatments'] as const;
+
+function countOngoingTreatments(database: Database): number {
+  return database.treatments
+    .listAll()
+    .filter(treatment => treatment.endDate === null).length;
+}
+
+export function TrackingSection() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const settings = useAppStore(state => state.settings);
+  const isPaused = useCycleStatus().noPredictionReason === 'paused';
+  const treatmentCount = useDiaryQuery(
+    TREATMENT_TABLES,
+    countOngoingTreatments,
+  );
+  const updateSettings = useUpdateSettings();
+  return (
+    <RowGroup title={t('settings.sections.tracking')}>
+      <LinkRow
+        icon={RefreshCw}
+        label={t('settings.cycle')}
+        value={
+          isPaused
+            ? t('settings.cyclePaused')
+            : t('settings.pmsWindow', { count: settings.pmsWindowDays })
+        }
+        onPress={() => navigation.navigate('CycleSettings')}
+      />
+      <SwitchRow
+        icon={ClipboardCheck}
+        label={t('settings.checkIn')}
+        description={t('settings.checkInDescription')}
+        isOn={settings.checkInEnabled}
+        onChange={checkInEnabled =>
+          // Someone who has used this switch needs no offer on Today.
+          updateSettings({ checkInEnabled, checkInOfferDismissed: true })
+        }
+      />
+      <LinkRow
+        icon={Pill}
+        label={t('settings.treatments')}
+        value={
+          treatmentCount > 0
+            ? t('settings.ongoingTreatmentCount', { count: treatmentCount })
+            : undefined
+        }
+        onPress={() => navigation.navigate('Treatments')}
+      />
+      <LinkRow
+        icon={FileText}
+        label={t('settings.report')}
+        onPress={() => navigation.navigate('Report')}
+      />
+    </RowGroup>
+  );
+}
