@@ -1,0 +1,2 @@
+export * from './daySummary';
+export * from './monthGrid';

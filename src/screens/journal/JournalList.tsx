@@ -1,0 +1,123 @@
+import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useTranslation } from 'react-i18next';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { useScreenContentStyle } from '../../components/ScreenFrame';
+import { ALL_ENTRIES, type JournalCriteria } from '../../domain/journal';
+import { spacing } from '../../theme';
+import { FilterChips } from './FilterChips';
+import { JournalDayCard } from './JournalDayCard';
+import { SearchField } from './SearchField';
+import { useJournal } from './useJournal';
+
+function EmptyJournal() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Card>
+      <EmptyState
+        icon={BookOpen}
+        title={t('journal.empty.title')}
+        message={t('journal.empty.message')}
+      >
+        <Button
+          icon={Plus}
+          label={t('journal.empty.action')}
+          onPress={() => navigation.navigate('MoodEditor')}
+        />
+      </EmptyState>
+    </Card>
+  );
+}
+
+function getNoResultsKey({ searchInput, filter }: JournalCriteria) {
+  if (filter.type === 'all') {
+    return 'searchMessage';
+  }
+  return searchInput.trim() === '' ? 'filterMessage' : 'bothMessage';
+}
+
+interface NoResultsProps {
+  criteria: JournalCriteria;
+  onReset(): void;
+}
+
+function NoResults({ criteria, onReset }: NoResultsProps) {
+  const { t } = useTranslation();
+  return (
+    <Card aria-live="polite">
+      <EmptyState
+        icon={SearchX}
+        title={t('journal.noResults.title')}
+        message={t(`journal.noResults.${getNoResultsKey(criteria)}`)}
+      >
+        <Button
+          variant="secondary"
+          label={t('journal.noResults.reset')}
+          onPress={onReset}
+        />
+      </EmptyState>
+    </Card>
+  );
+}
+
+export function JournalList() {
+  const contentStyle = useScreenContentStyle();
+  const journal = useJournal();
+  const { criteria, loadedCriteria, updateCriteria } = journal;
+
+  if (!journal.hasEntries) {
+    return (
+      <ScrollView contentContainerStyle={contentStyle}>
+        <EmptyJournal />
+      </ScrollView>
+    );
+  }
+  return (
+    <FlatList
+      data={journal.dates}
+      keyExtractor={date => date}
+      renderItem={({ item: date }) => (
+        <JournalDayCard date={date} criteria={loadedCriteria} />
+      )}
+      ListHeaderComponent={
+        <View style={styles.controls}>
+          <SearchField
+            value={criteria.searchInput}
+            onChange={searchInput => updateCriteria({ searchInput })}
+          />
+          <FilterChips
+            filter={criteria.filter}
+            onChange={filter => updateCriteria({ filter })}
+          />
+        </View>
+      }
+      ListEmptyComponent={
+        <NoResults
+          criteria={loadedCriteria}
+          onReset={() => updateCriteria(ALL_ENTRIES)}
+        />
+      }
+      onEndReached={journal.loadNextPage}
+      initialNumToRender={6}
+      maxToRenderPerBatch={6}
+      windowSize={7}
+      // On Android, clipping the header would close the keyboard of its search field.
+      removeClippedSubviews={false}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={[contentStyle, styles.content]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The list's spacers ignore a gap, so the cards carry the spacing.
+  content: { gap: 0 },
+  controls: { gap: spacing.md, marginBottom: spacing.lg },
+});

@@ -1,0 +1,45 @@
+import { useCallback, useDeferredValue, useState } from 'react';
+import type { Database } from '../../database/database';
+import { JOURNAL_TABLES } from '../../database/journalQueries';
+import { ALL_ENTRIES, type JournalCriteria } from '../../domain/journal';
+import { useDiaryQuery } from '../../hooks/useDiaryQuery';
+
+const DATES_PER_PAGE = 30;
+
+function hasAnyEntry(database: Database): boolean {
+  return database.journal.listDates(ALL_ENTRIES, 1).length > 0;
+}
+
+/** Loads only dates. Each card reads its own entries when the list mounts it. */
+export function useJournal() {
+  const [request, setRequest] = useState({
+    criteria: ALL_ENTRIES,
+    limit: DATES_PER_PAGE,
+  });
+  // The results follow the controls, so that typing never waits for them.
+  const loaded = useDeferredValue(request);
+  const listDates = useCallback(
+    (database: Database) =>
+      database.journal.listDates(loaded.criteria, loaded.limit),
+    [loaded],
+  );
+  const dates = useDiaryQuery(JOURNAL_TABLES, listDates);
+
+  return {
+    hasEntries: useDiaryQuery(JOURNAL_TABLES, hasAnyEntry),
+    criteria: request.criteria,
+    /** The criteria that `dates` match. */
+    loadedCriteria: loaded.criteria,
+    dates,
+    updateCriteria: (changes: Partial<JournalCriteria>) =>
+      setRequest(({ criteria }) => ({
+        criteria: { ...criteria, ...changes },
+        limit: DATES_PER_PAGE,
+      })),
+    loadNextPage() {
+      if (loaded === request && dates.length === request.limit) {
+        setRequest({ ...request, limit: request.limit + DATES_PER_PAGE });
+      }
+    },
+  };
+}
