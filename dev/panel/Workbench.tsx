@@ -44,7 +44,7 @@ export function Workbench({ initialQuery }: { initialQuery: PreviewQuery }) {
             <ClockSection phone={phone} adapters={adapters} />
             <ProcessSection phone={phone} adapters={adapters} />
             <Section label="Screen">
-              <SelectField
+              <SelectField<keyof typeof SCREEN_SIZES>
                 label="Size"
                 value={sizeName}
                 options={SIZE_LABELS}

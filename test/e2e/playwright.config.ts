@@ -1,0 +1,22 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from '../browser/chromium';
+import { PHONE_SIZE, TIME_ZONE } from '../browser/previewPage';
+import { E2E_PORT } from './startServer';
+
+export default defineConfig({
+  testMatch: '*.spec.ts',
+  outputDir: '../../artifacts/e2e',
+  globalSetup: './startServer.ts',
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  workers: 1,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  use: {
+    baseURL: `http://localhost:${E2E_PORT}`,
+    viewport: PHONE_SIZE,
+    timezoneId: TIME_ZONE,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+});
