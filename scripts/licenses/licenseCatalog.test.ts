@@ -4,7 +4,7 @@ import { createLicenseCatalog, parseLicenseFile } from './licenseCatalog';
 
 const libraryNames = catalog.libraries.map(library => library.name);
 
-test('the committed catalog is current (update it with `npm run licenses`)', () => {
+test('the committed catalog is current (update it with `npm run generate:licenses`)', () => {
   expect(catalog).toEqual(createLicenseCatalog(process.cwd()));
 });
 

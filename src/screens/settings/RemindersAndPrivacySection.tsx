@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { LinkRow } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { useAppStore } from '../../hooks/useAppStore';
+import { AppLockRow } from './AppLockRow';
 
 export function RemindersAndPrivacySection() {
   const { t } = useTranslation();
@@ -29,6 +30,7 @@ export function RemindersAndPrivacySection() {
         label={t('settings.widget')}
         onPress={() => navigation.navigate('Widget')}
       />
+      <AppLockRow />
     </RowGroup>
   );
 }
