@@ -31,6 +31,7 @@ export function SummaryCard({
   const { t } = useTranslation();
   const localization = useLocalization();
   const cycleCount = pattern.cycles.length;
+  const unscorableCount = cycleCount - pattern.scorableCount;
   const hasValues = pattern.knownDayCount > 0;
 
   // The chips come before the sentence, so that they stay in place when its length changes.
@@ -68,6 +69,11 @@ export function SummaryCard({
         <AppText color="textMuted">
           {describeCounts(localization, pattern)}
         </AppText>
+        {pattern.verdict !== 'insufficientData' && unscorableCount > 0 && (
+          <AppText color="textMuted">
+            {t('pattern.unscorableCycles', { count: unscorableCount })}
+          </AppText>
+        )}
       </View>
       {hasValues && (
         <>

@@ -3,15 +3,18 @@ import { LineChart } from 'react-native-gifted-charts';
 import Svg, { Line, Path } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
 import type { AngerWeek } from '../../domain/statistics';
+import { useCardContentWidth } from '../../hooks/useCardContentWidth';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useTheme } from '../../hooks/useTheme';
 
-const LEVELS = [1, 2, 3];
 const MIN_LEVEL = 1;
-const LEVEL_STEP_COUNT = LEVELS.length - 1;
-const LEVEL_STEP_HEIGHT = 46;
-const PLOT_HEIGHT = LEVEL_STEP_COUNT * LEVEL_STEP_HEIGHT;
-/** gifted-charts draws its maximum value this far below its top edge. */
+const MAX_LEVEL = 3;
+const LEVELS = [MIN_LEVEL, 2, MAX_LEVEL];
+/** Below the lowest level, because gifted-charts clips a point on its baseline. */
+const BASELINE_LEVEL = 0.75;
+const LEVEL_STEP_HEIGHT = 48;
+const PLOT_HEIGHT = (MAX_LEVEL - BASELINE_LEVEL) * LEVEL_STEP_HEIGHT;
+/** Room for a point at the highest level. gifted-charts draws 1 point above its `yAxisExtraHeight`. */
 const PLOT_TOP = 9;
 const PLOT_INSET = 8;
 const POINT_RADIUS = 3.5;
@@ -19,10 +22,10 @@ const AXIS_WIDTH = 18;
 const DATE_LABEL_WIDTH = 80;
 
 /** The height without the date labels. */
-export const LINE_CHART_HEIGHT = PLOT_TOP + PLOT_HEIGHT + 12;
+export const LINE_CHART_HEIGHT = PLOT_TOP + PLOT_HEIGHT;
 
 function getLevelY(level: number): number {
-  return PLOT_TOP + PLOT_HEIGHT - (level - MIN_LEVEL) * LEVEL_STEP_HEIGHT;
+  return PLOT_TOP + (MAX_LEVEL - level) * LEVEL_STEP_HEIGHT;
 }
 
 /** gifted-charts' own area slopes across a week without a value, which would read as data. */
@@ -40,13 +43,9 @@ function createAreaPath(weeks: readonly AngerWeek[], pointSpacing: number) {
     .join('');
 }
 
-interface AngerLineChartProps {
-  weeks: readonly AngerWeek[];
-  width: number;
-}
-
 /** The axes are ordinary text, because the library's labels follow neither the theme's fonts nor its text scale. */
-export function AngerLineChart({ weeks, width }: AngerLineChartProps) {
+export function AngerLineChart({ weeks }: { weeks: readonly AngerWeek[] }) {
+  const width = useCardContentWidth();
   const { formatDate, formatInteger } = useLocalization();
   const { colors, fontScale, getTextStyle } = useTheme();
   const { lineHeight } = getTextStyle('caption');
@@ -90,14 +89,14 @@ export function AngerLineChart({ weeks, width }: AngerLineChartProps) {
           />
         </Svg>
         <LineChart
-          data={weeks.map(({ average }) => ({ value: average ?? undefined }))}
+          data={weeks.map(({ average }) => ({
+            value: average === null ? undefined : average - BASELINE_LEVEL,
+          }))}
           interpolateMissingValues={false}
           width={plotWidth}
           height={PLOT_HEIGHT}
-          yAxisOffset={MIN_LEVEL}
-          maxValue={LEVEL_STEP_COUNT}
-          noOfSections={LEVEL_STEP_COUNT}
-          noOfSectionsBelowXAxis={0}
+          maxValue={MAX_LEVEL - BASELINE_LEVEL}
+          noOfSections={1}
           spacing={pointSpacing}
           initialSpacing={PLOT_INSET}
           endSpacing={0}
@@ -109,7 +108,7 @@ export function AngerLineChart({ weeks, width }: AngerLineChartProps) {
           yAxisLabelWidth={0}
           yAxisThickness={0}
           xAxisThickness={0}
-          yAxisExtraHeight={0}
+          yAxisExtraHeight={PLOT_TOP + 1}
           disableScroll
         />
         {dateLabels.map(({ startDate, left }) => (

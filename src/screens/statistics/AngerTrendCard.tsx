@@ -42,10 +42,9 @@ export function AngerTrendCard({ trend }: { trend: AngerTrend }) {
           weeks: weekSummaries.join(t('common.listSeparator')),
         })}
         height={LINE_CHART_HEIGHT + getTextStyle('caption').lineHeight}
-        renderChart={width => (
-          <AngerLineChart weeks={trend.weeks} width={width} />
-        )}
-      />
+      >
+        <AngerLineChart weeks={trend.weeks} />
+      </ChartFrame>
       <AppText variant="footnote" color="textMuted">
         {t(
           hasGaps ? 'statistics.anger.scaleWithGaps' : 'statistics.anger.scale',

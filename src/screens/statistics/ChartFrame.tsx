@@ -1,25 +1,22 @@
-import { useState, type ReactNode } from 'react';
+import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 interface ChartFrameProps {
   /** What a screen reader says in place of the chart. */
   summary: string;
   height: number;
-  renderChart(width: number): ReactNode;
 }
 
-/** Measures the available width, which gifted-charts needs as a number, and reserves the height until then. */
-export function ChartFrame({ summary, height, renderChart }: ChartFrameProps) {
-  const [width, setWidth] = useState(0);
+/** gifted-charts has no accessibility props, and its scroll view would take the screen's touches. */
+export function ChartFrame({
+  summary,
+  height,
+  children,
+}: PropsWithChildren<ChartFrameProps>) {
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={summary}
-      onLayout={event => setWidth(event.nativeEvent.layout.width)}
-    >
+    <View accessible role="img" aria-label={summary}>
       <View aria-hidden style={{ height, pointerEvents: 'none' }}>
-        {width > 0 && renderChart(width)}
+        {children}
       </View>
     </View>
   );

@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { ChartLegend, Swatch } from '../../components/ChartLegend';
 import { SEVERITIES, type Severity } from '../../domain/model';
 import type { SymptomDays } from '../../domain/statistics';
+import { useCardContentWidth } from '../../hooks/useCardContentWidth';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useTheme } from '../../hooks/useTheme';
 import { blendColors, spacing, type Colors } from '../../theme';
@@ -16,7 +17,7 @@ const SEGMENT_GAP = 1.5;
 const COUNT_WIDTH = 30;
 const MAX_NAME_WIDTH = 120;
 /** gifted-charts rotates a vertical chart to make a horizontal one. These shifts return its origin to the top left. */
-const ORIGIN_SHIFT = { shiftX: -5, shiftY: -27 };
+const ORIGIN_SHIFT = { shiftX: -65, shiftY: -27 };
 
 const SEVERITY_OPACITIES: Record<Severity, number> = {
   mild: 0.32,
@@ -46,10 +47,8 @@ interface SymptomDaysProps {
   symptomDays: readonly SymptomDays[];
 }
 
-function SymptomBars({
-  symptomDays,
-  width,
-}: SymptomDaysProps & { width: number }) {
+function SymptomBars({ symptomDays }: SymptomDaysProps) {
+  const width = useCardContentWidth();
   const { t } = useTranslation();
   const { formatInteger } = useLocalization();
   const { colors, fontScale, hasLargeText } = useTheme();
@@ -147,13 +146,9 @@ export function SymptomDaysCard({ symptomDays }: SymptomDaysProps) {
     .join(' ');
   return (
     <Card title={t('statistics.symptoms.title')} style={styles.card}>
-      <ChartFrame
-        summary={summary}
-        height={symptomDays.length * rowHeight}
-        renderChart={width => (
-          <SymptomBars symptomDays={symptomDays} width={width} />
-        )}
-      />
+      <ChartFrame summary={summary} height={symptomDays.length * rowHeight}>
+        <SymptomBars symptomDays={symptomDays} />
+      </ChartFrame>
       <ChartLegend
         entries={SEVERITIES.map(severity => ({
           label: t(`common.severities.${severity}`),

@@ -1,0 +1,93 @@
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+import { pressControl } from '../browser/previewPage';
+import type { ScreenState } from '../browser/screenCatalog';
+
+const PAUSED_DIARY = {
+  trackingPauses: [{ id: 'pause', startDate: '2027-03-15', endDate: null }],
+};
+
+const openStatistics = (page: Page, t: TFunction) =>
+  pressControl(page, t('statistics.title'), 'tab');
+
+function openRange(monthCount: number) {
+  return async (page: Page, t: TFunction) => {
+    await openStatistics(page, t);
+    await pressControl(
+      page,
+      t('statistics.monthCount', { count: monthCount }),
+      'radio',
+    );
+  };
+}
+
+async function openPattern(page: Page, t: TFunction) {
+  await openStatistics(page, t);
+  await page.getByRole('button', { name: t('pattern.title') }).click();
+}
+
+const FIRST_ENTRIES = {
+  moodEntries: [
+    {
+      id: 'mood',
+      kind: 'anger' as const,
+      level: 1,
+      note: '',
+      date: '2027-02-24',
+      recordedAt: Date.UTC(2027, 1, 24, 12),
+      updatedAt: Date.UTC(2027, 1, 24, 12),
+      utcOffsetMinutes: 60,
+      origin: 'user' as const,
+    },
+  ],
+  symptomEntries: [
+    {
+      id: 'symptom',
+      date: '2027-03-02',
+      symptom: 'bloating' as const,
+      severity: 'moderate' as const,
+      origin: 'user' as const,
+    },
+  ],
+};
+
+const fullHeightStates: ScreenState[] = [
+  { name: 'empty', query: { scenario: 'empty' }, open: openStatistics },
+  {
+    name: 'firstEntries',
+    query: { scenario: 'empty', diary: FIRST_ENTRIES },
+    open: openRange(1),
+  },
+  {
+    name: 'threeMonths',
+    query: { scenario: 'tenYears' },
+    open: openStatistics,
+  },
+  { name: 'sixMonths', query: { scenario: 'sixMonths' }, open: openRange(6) },
+  {
+    name: 'paused',
+    query: { scenario: 'sixMonths', diary: PAUSED_DIARY },
+    open: openRange(1),
+  },
+  { name: 'patternEmpty', query: { scenario: 'empty' }, open: openPattern },
+  {
+    name: 'patternFirstEntries',
+    query: { scenario: 'threePeriods', diary: FIRST_ENTRIES },
+    open: openPattern,
+  },
+  { name: 'pattern', query: { scenario: 'sixMonths' }, open: openPattern },
+  {
+    name: 'patternCheckInItem',
+    query: { scenario: 'tenYears' },
+    async open(page, t) {
+      await openPattern(page, t);
+      const name = t('common.checkInItems.lowMood');
+      await pressControl(page, t('pattern.checkInItemName', { name }), 'radio');
+    },
+  },
+];
+
+export const states = fullHeightStates.map(state => ({
+  ...state,
+  isFullHeight: true,
+}));
