@@ -12,6 +12,12 @@ const DEFAULT_QUERY: PreviewQuery = {
   panel: false,
 };
 
+/** react-native-web logs these for code that is correct on a phone. */
+const BROWSER_ONLY_MESSAGES = [
+  'BackHandler is not supported on web',
+  '`useNativeDriver` is not supported',
+];
+
 async function waitForApp(page: Page): Promise<void> {
   await page.locator('#root :is(button, [role])').first().waitFor();
 }
@@ -54,7 +60,10 @@ export function collectConsoleProblems(page: Page): string[] {
   const problems: string[] = [];
   page.on('pageerror', error => problems.push(error.stack ?? error.message));
   page.on('console', message => {
-    if (['warning', 'error'].includes(message.type())) {
+    const isBrowserOnly = BROWSER_ONLY_MESSAGES.some(text =>
+      message.text().includes(text),
+    );
+    if (['warning', 'error'].includes(message.type()) && !isBrowserOnly) {
       problems.push(message.text());
     }
   });
