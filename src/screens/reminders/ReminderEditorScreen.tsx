@@ -5,17 +5,38 @@ import { FormScreen } from '../../components/FormScreen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextField } from '../../components/TextField';
 import { MAX_REMINDER_MESSAGE_LENGTH } from '../../domain/model';
-import { DEFAULT_CYCLE_WINDOW } from '../../domain/reminder';
+import {
+  DEFAULT_CYCLE_WINDOW,
+  DEFAULT_REMINDER_DRAFT,
+  validateReminder,
+  type ReminderDraft,
+} from '../../domain/reminder';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useForm } from '../../hooks/useForm';
 import type { ScreenProps } from '../../navigation/routes';
 import { CycleWindowFields } from './CycleWindowFields';
 import { NotificationPreview } from './NotificationPreview';
-import { useReminderEditor } from './useReminderEditor';
 
 export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>) {
   const { t } = useTranslation();
-  const { draft, formExit, updateDraft, saveDraft, deleteAndExit } =
-    useReminderEditor(route.params?.reminderId);
-  const { id, time, message, cycleWindow } = draft;
+  const reminders = useAppStore(state => state.reminders);
+  const saveReminder = useAppStore(state => state.saveReminder);
+  const deleteReminder = useAppStore(state => state.deleteReminder);
+  const { values, formExit, changeValues, submitForm, writeAndExit } = useForm(
+    (): ReminderDraft =>
+      reminders.find(({ id }) => id === route.params?.reminderId) ??
+      DEFAULT_REMINDER_DRAFT,
+    draft => {
+      // The controls allow only one problem, a long message, which its field shows.
+      const problem = validateReminder(draft, reminders);
+      if (problem === null) {
+        // The list shows the outcome of scheduling, so the form does not wait for it.
+        saveReminder(draft);
+      }
+      return problem;
+    },
+  );
+  const { id, time, message, cycleWindow } = values;
 
   return (
     <FormScreen
@@ -23,14 +44,14 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>) {
         id ? t('reminders.editor.editTitle') : t('reminders.editor.addTitle')
       }
       formExit={formExit}
-      onSave={saveDraft}
+      onSave={submitForm}
       deletion={
         id
           ? {
               label: t('reminders.editor.delete'),
               title: t('reminders.editor.deleteTitle'),
               message: t('reminders.editor.deleteMessage'),
-              onConfirm: () => deleteAndExit(id),
+              onConfirm: () => writeAndExit(() => deleteReminder(id)),
             }
           : undefined
       }
@@ -39,7 +60,7 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>) {
       <TimeField
         label={t('reminders.editor.time')}
         value={time}
-        onChange={value => updateDraft({ time: value })}
+        onChange={value => changeValues({ time: value })}
       />
       <TextField
         label={t('reminders.editor.message')}
@@ -47,7 +68,7 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>) {
         placeholder={t('reminders.defaultMessage')}
         maxLength={MAX_REMINDER_MESSAGE_LENGTH}
         returnKeyType="done"
-        onChangeText={value => updateDraft({ message: value })}
+        onChangeText={value => changeValues({ message: value })}
       />
       <Field label={t('reminders.editor.repeat')}>
         <SegmentedControl
@@ -58,7 +79,7 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>) {
           ]}
           value={cycleWindow ? 'cycle' : 'daily'}
           onChange={value =>
-            updateDraft({
+            changeValues({
               cycleWindow:
                 value === 'cycle'
                   ? (cycleWindow ?? DEFAULT_CYCLE_WINDOW)
@@ -70,7 +91,7 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>) {
       {cycleWindow && (
         <CycleWindowFields
           cycleWindow={cycleWindow}
-          onChange={value => updateDraft({ cycleWindow: value })}
+          onChange={value => changeValues({ cycleWindow: value })}
         />
       )}
     </FormScreen>

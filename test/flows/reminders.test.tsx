@@ -1,0 +1,158 @@
+import { DEFAULT_REMINDER_DRAFT } from '../../src/domain/reminder';
+import {
+  advanceTimers,
+  pickDateTime,
+  renderApp,
+  screen,
+} from '../support/renderApp';
+
+const REMINDER = { ...DEFAULT_REMINDER_DRAFT, id: 'a', notificationId: null };
+
+async function openReminders(options = {}) {
+  const app = await renderApp(options);
+  async function pressControl(name, role = 'button') {
+    await app.user.press(screen.getByRole(role, { name }));
+    await advanceTimers();
+  }
+  await pressControl('Settings', 'tab');
+  await pressControl(/^Reminders/);
+  return { ...app, pressControl, notifier: app.adapters.notifier };
+}
+
+function openWithReminder(changes = {}, options = {}) {
+  return openReminders({
+    notifications: 'granted',
+    diary: { reminders: [{ ...REMINDER, ...changes }] },
+    ...options,
+  });
+}
+
+const getReminderSwitch = () =>
+  screen.getByRole('switch', { name: /^Reminder at/ });
+
+test('the first reminder requests permission and is scheduled with neutral text', async () => {
+  const { pressControl, notifier } = await openReminders();
+  await pressControl('Add reminder');
+  await pressControl('Save');
+  expect(notifier.permissionRequestCount).toBe(1);
+  expect(notifier.scheduled).toMatchObject([
+    { time: '21:00', message: 'How was your day?' },
+  ]);
+  expect(getReminderSwitch()).toBeChecked();
+});
+
+test('with permission denied, a reminder is saved disabled and the banner opens system settings', async () => {
+  const { pressControl, adapters } = await openReminders({
+    notifications: 'denied',
+  });
+  await pressControl('Add reminder');
+  await pressControl('Save');
+  await pressControl('Open system settings');
+  expect(getReminderSwitch()).not.toBeChecked();
+  expect(adapters.links.systemSettingsOpenCount).toBe(1);
+});
+
+test('the banner rechecks permission on return', async () => {
+  const app = await openReminders({ notifications: 'denied' });
+  expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
+  await app.sendToBackground();
+  app.notifier.permission = 'granted';
+  await app.returnToForeground();
+  expect(screen.queryByText('Notifications are off')).toBeNull();
+});
+
+test('a scheduling error leaves the reminder off, with the banner', async () => {
+  const { pressControl, notifier } = await openWithReminder({ enabled: false });
+  jest.spyOn(notifier, 'scheduleReminder').mockRejectedValueOnce(new Error());
+  await pressControl(/^Reminder at/, 'switch');
+  expect(getReminderSwitch()).not.toBeChecked();
+  expect(
+    screen.getByRole('button', { name: 'Open system settings' }),
+  ).toBeOnTheScreen();
+});
+
+test('the inexact-alarm hint opens its system setting', async () => {
+  const { pressControl, notifier } = await openWithReminder(
+    {},
+    {
+      beforeLaunch: adapters => {
+        adapters.notifier.hasExactAlarmPermission = false;
+      },
+    },
+  );
+  await pressControl('Allow exact timing');
+  expect(notifier.exactAlarmSettingsOpenCount).toBe(1);
+});
+
+test('an edit replaces the notification', async () => {
+  const { pressControl, notifier, user } = await openWithReminder();
+  await pressControl(/Every day/);
+  await pressControl(/^Time/);
+  await pickDateTime('07:30');
+  await user.paste(screen.getByLabelText('Message'), 'Stretch');
+  await pressControl('Save');
+  expect(notifier.scheduled).toMatchObject([
+    { time: '07:30', message: 'Stretch' },
+  ]);
+});
+
+test('a message of 81 characters is not saved', async () => {
+  const { pressControl, user, readDiary } = await openReminders();
+  await pressControl('Add reminder');
+  await user.paste(screen.getByLabelText('Message'), 'a'.repeat(81));
+  await pressControl('Save');
+  expect(screen.getByRole('alert')).toHaveTextContent(/Remove 1 character/);
+  expect((await readDiary()).reminders).toEqual([]);
+});
+
+test('a storage failure keeps the form and its text', async () => {
+  const { pressControl, user, adapters } = await openReminders();
+  await pressControl('Add reminder');
+  await user.paste(screen.getByLabelText('Message'), 'Stretch');
+  adapters.disk.isFull = true;
+  await pressControl('Save');
+  expect(screen.getByText(/That wasn’t saved/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Stretch');
+});
+
+test('switching a reminder off cancels its notification', async () => {
+  const { pressControl, notifier } = await openWithReminder();
+  await pressControl(/^Reminder at/, 'switch');
+  expect(notifier.scheduled).toEqual([]);
+});
+
+test('deleting a reminder cancels its notification', async () => {
+  const { pressControl, notifier } = await openWithReminder();
+  await pressControl(/Every day/);
+  await pressControl('Delete reminder');
+  await pressControl('Delete');
+  expect(screen.getByText('No reminders yet')).toBeOnTheScreen();
+  expect(notifier.scheduled).toEqual([]);
+});
+
+test('a cycle reminder shows its dates and schedules those that remain', async () => {
+  const { pressControl, notifier } = await openReminders({
+    scenario: 'threePeriods',
+  });
+  await pressControl('Add reminder');
+  await pressControl('Before my period', 'radio');
+  await pressControl('Decrease: Lasts');
+  await pressControl('Save');
+  expect(screen.getByText('This cycle: Mar 19 – Mar 24')).toBeOnTheScreen();
+  expect(notifier.scheduled).toHaveLength(4);
+});
+
+test('a cycle reminder says that it is silent without a prediction', async () => {
+  await openWithReminder({
+    cycleWindow: { daysBeforePeriod: 7, durationDays: 7 },
+  });
+  expect(screen.getByText(/^Silent until your next period/)).toBeOnTheScreen();
+});
+
+test('pressing a notification opens Today', async () => {
+  const { changeDevice, notifier } = await openWithReminder();
+  await changeDevice(() =>
+    notifier.pressNotification(notifier.scheduled[0].id),
+  );
+  expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
+});
