@@ -1,10 +1,11 @@
+import { WIDGET_ICON_NAMES } from '../../src/domain/widget';
+import { createWidgetIconSvg } from '../../src/theme/widgetIcons';
 import {
   createIconSvg,
   createMarkSvg,
   DARK_COLORS,
   ICON_COLORS,
   LIGHT_COLORS,
-  MARK_SIZE,
   type IconColors,
 } from './artwork';
 import { formatJson, type GeneratedFiles } from './generatedFiles';
@@ -103,6 +104,17 @@ function createImageSet(
   };
 }
 
+function createWidgetImageSets(): GeneratedFiles {
+  const imageSets = [...WIDGET_ICON_NAMES, 'appMark' as const].map(name =>
+    createImageSet(
+      `${WIDGET_ASSETS}/${name}`,
+      { light: `${createWidgetIconSvg(name, 'black')}\n` },
+      'template',
+    ),
+  );
+  return Object.assign({}, ...imageSets);
+}
+
 export function createIosIcons(): GeneratedFiles {
   return {
     ...createAppIconSet(`${APP_ASSETS}/AppIcon.appiconset`),
@@ -119,10 +131,6 @@ export function createIosIcons(): GeneratedFiles {
     ...createColorSet(`${WIDGET_ASSETS}/DefaultAccent`, 'accentStrong'),
     ...createColorSet(`${WIDGET_ASSETS}/DefaultBackgroundTop`, 'accentSoft'),
     ...createColorSet(`${WIDGET_ASSETS}/DefaultBackgroundBottom`, 'surface'),
-    ...createImageSet(
-      `${WIDGET_ASSETS}/appMark`,
-      { light: createMarkSvg('black', MARK_SIZE) },
-      'template',
-    ),
+    ...createWidgetImageSets(),
   };
 }

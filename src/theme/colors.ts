@@ -1,4 +1,4 @@
-import type { Mood, ThemeColor } from '../domain/model';
+import type { Mood, Phase, ThemeColor } from '../domain/model';
 import colorTokens from './colorTokens.json';
 
 export type ColorScheme = 'light' | 'dark';
@@ -41,4 +41,14 @@ export function blendColors(
     ),
   );
   return `#${channels.map(channel => channel.toString(16).padStart(2, '0')).join('')}`;
+}
+
+/** As text, every pure phase color but that of PMS is under 4.5:1. */
+export function getPhaseTextColor(colors: Colors, phase: Phase): string {
+  if (phase === 'unknown') {
+    return colors.textMuted;
+  }
+  return phase === 'pms'
+    ? colors.pms
+    : blendColors(colors[phase], colors.text, 0.45);
 }
