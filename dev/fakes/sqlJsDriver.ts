@@ -10,8 +10,8 @@ import { PRIVATE_DIRECTORY, type FakeDisk } from './fakeDisk';
 
 export const DATABASE_PATH = `${PRIVATE_DIRECTORY}/${DATABASE_FILE_NAME}`;
 
-const WRITE_PATTERN = /^\s*(INSERT|UPDATE|DELETE|CREATE|ALTER|DROP|VACUUM)\b/i;
-const PRAGMA_ASSIGNMENT_PATTERN = /^\s*PRAGMA\s+(?!user_version)\w+\s*=/i;
+const WRITE_PATTERN =
+  /^\s*(INSERT|UPDATE|DELETE|CREATE|ALTER|DROP|VACUUM|PRAGMA user_version =)/i;
 
 export interface SqlJsDriver extends SqlDriver {
   /** Statements that match throw an I/O error. For all writes, set `disk.isFull`. */
@@ -38,17 +38,20 @@ function openConnection(
     disk.writeFile(path, '');
   }
   const file = disk.getFile(path);
-  const database = new sqlJs.Database(Uint8Array.from(file.getBytes()));
+  let bytes = file.getBytes();
+  let hasUnexportedWrites = false;
+  const database = new sqlJs.Database(Uint8Array.from(bytes));
   const statements = new Map<string, Statement>();
-  const pragmas = new Set<string>();
 
-  // export() reopens the connection, which frees its statements and resets its pragmas.
-  file.getBytes = () => {
-    const bytes = database.export();
-    statements.clear();
-    pragmas.forEach(pragma => database.run(pragma));
+  // export() throws for a corrupt file, which must stay readable as it is.
+  function exportWrites(): Uint8Array {
+    if (hasUnexportedWrites) {
+      bytes = database.export();
+      hasUnexportedWrites = false;
+    }
     return bytes;
-  };
+  }
+  file.getBytes = exportWrites;
 
   return {
     execute(sql, parameters = []) {
@@ -68,18 +71,14 @@ function openConnection(
       } finally {
         statement.reset();
       }
-      if (PRAGMA_ASSIGNMENT_PATTERN.test(sql)) {
-        pragmas.add(sql);
-      }
       if (isWrite) {
+        hasUnexportedWrites = true;
         disk.notifyChange();
       }
       return rows;
     },
     close() {
-      const bytes = database.export();
-      file.getBytes = () => bytes;
-      statements.clear();
+      exportWrites();
       database.close();
     },
   };
