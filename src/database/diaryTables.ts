@@ -1,3 +1,4 @@
+import { getEarlierDate, type LocalDate } from '../domain/date';
 import { TABLE_NAMES, type Diary } from '../domain/model';
 import type { Database } from './database';
 
@@ -35,4 +36,20 @@ export function writeDiary(database: Database, diary: Diary): void {
 /** Empties every table. Call it inside a transaction. */
 export function clearDiary(database: Database): void {
   TABLE_NAMES.forEach(tableName => database[tableName].removeAll());
+}
+
+export const ENTRY_TABLE_NAMES = [
+  'moodEntries',
+  'symptomEntries',
+  'symptomFreeDays',
+  'dayNotes',
+  'checkInRatings',
+] as const;
+
+/** Returns the date of the oldest entry of any kind, or null if there is none. */
+export function getFirstEntryDate(database: Database): LocalDate | null {
+  const dates = ENTRY_TABLE_NAMES.flatMap(
+    name => database[name].getFirstDate() ?? [],
+  );
+  return dates.length === 0 ? null : dates.reduce(getEarlierDate);
 }

@@ -6,8 +6,8 @@ import {
   saveDocuments,
 } from '@react-native-documents/picker';
 import type { DocumentPicker } from '../documentPicker';
+import { toFilePath, toFileUri } from './fileUri';
 
-const FILE_SCHEME = 'file://';
 /** The provider's own name can be missing or hold a path separator. */
 const LOCAL_COPY_NAME = 'picked-document';
 
@@ -35,7 +35,7 @@ async function copyToCache(uri: string): Promise<string> {
   if (copy.status === 'error') {
     throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
   }
-  return decodeURIComponent(copy.localUri.slice(FILE_SCHEME.length));
+  return toFilePath(copy.localUri);
 }
 
 export function createDocumentPicker(): DocumentPicker {
@@ -57,7 +57,7 @@ export function createDocumentPicker(): DocumentPicker {
     async saveDocument(path, mimeType) {
       const responses = await catchCancellation(
         saveDocuments({
-          sourceUris: [FILE_SCHEME + encodeURI(path)],
+          sourceUris: [toFileUri(path)],
           fileName: path.slice(path.lastIndexOf('/') + 1),
           mimeType,
           copy: true,
