@@ -7,7 +7,7 @@ import { ChoiceRow } from '../../components/Row';
 import { DividedList } from '../../components/RowGroup';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { ESTIMATED_PERIOD_LENGTH } from '../../domain/import';
-import { SEVERITIES } from '../../domain/model';
+import { SEVERITIES, type Severity } from '../../domain/model';
 import type { LoadedHistory } from '../../services/backup/loadImport';
 import { useFormatPeriod } from './useFormatPeriod';
 import type { ImportPreviewModel } from './useImportPreview';
@@ -62,7 +62,7 @@ export function HistoryChoices({ file, preview }: HistoryChoicesProps) {
               source: t(`backup.sources.${file.source}`),
             })}
           </AppText>
-          <SegmentedControl
+          <SegmentedControl<Severity>
             label={t('backup.preview.severityTitle')}
             segments={SEVERITIES.map(value => ({
               value,
