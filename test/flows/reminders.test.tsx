@@ -61,6 +61,15 @@ test('the banner rechecks permission on return', async () => {
   expect(screen.queryByText('Notifications are off')).toBeNull();
 });
 
+test('switching a reminder on without permission says that it stays off', async () => {
+  const { pressControl } = await openWithReminder(
+    { enabled: false },
+    { notifications: 'denied' },
+  );
+  await pressControl(/^Reminder at/, 'switch');
+  expect(screen.getByText('That reminder is still off.')).toBeOnTheScreen();
+});
+
 test('a scheduling error leaves the reminder off, with the banner', async () => {
   const { pressControl, notifier } = await openWithReminder({ enabled: false });
   jest.spyOn(notifier, 'scheduleReminder').mockRejectedValueOnce(new Error());

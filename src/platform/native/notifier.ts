@@ -2,6 +2,7 @@ import notifee, {
   AlarmType,
   AndroidImportance,
   AndroidNotificationSetting,
+  AndroidStyle,
   AndroidVisibility,
   AuthorizationStatus,
   EventType,
@@ -83,14 +84,18 @@ async function scheduleNotification(
   const alarmType = (await canScheduleExactly())
     ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
     : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
+  const body =
+    Platform.OS === 'android' ? escapeAndroidMarkup(message) : message;
   return notifee.createTriggerNotification(
     {
       id,
-      body: Platform.OS === 'android' ? escapeAndroidMarkup(message) : message,
+      body,
       android: {
         channelId: CHANNEL_ID,
         smallIcon: SMALL_ICON,
         visibility: AndroidVisibility.PRIVATE,
+        // Without a style, Android cuts the message to one line.
+        style: { type: AndroidStyle.BIGTEXT, text: body },
         pressAction: { id: 'default' },
       },
       ios: { sound: 'default' },

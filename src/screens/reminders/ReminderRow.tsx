@@ -9,6 +9,8 @@ import { useLocalization } from '../../hooks/useLocalization';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { CycleWindowStatus } from './CycleWindowStatus';
 
+const SWITCH_WIDTH = 64;
+
 interface ReminderRowProps {
   reminder: Reminder;
   onPress(): void;
@@ -17,6 +19,7 @@ interface ReminderRowProps {
 export function ReminderRow({ reminder, onPress }: ReminderRowProps) {
   const { t, formatTime } = useLocalization();
   const saveReminder = useAppStore(state => state.saveReminder);
+  const showToast = useAppStore(state => state.showToast);
   const attemptWrite = useAttemptWrite();
   const { enabled, cycleWindow } = reminder;
   const time = formatTime(reminder.time);
@@ -33,10 +36,24 @@ export function ReminderRow({ reminder, onPress }: ReminderRowProps) {
       })
     : t('reminders.schedule.daily');
 
+  function toggleReminder(): void {
+    saveReminder({ ...reminder, enabled: !enabled }).then(isEnabled => {
+      // The banner gives the reason, but it can be scrolled out of view.
+      if (!enabled && !isEnabled) {
+        showToast({ message: t('reminders.stillOff'), tone: 'error' });
+      }
+    });
+  }
+
   return (
-    <View style={styles.row}>
+    <View>
       <Touchable onPress={onPress} style={styles.summary}>
-        <AppText variant="display" weight="semibold" color={textColor}>
+        <AppText
+          variant="display"
+          weight="semibold"
+          color={textColor}
+          style={styles.time}
+        >
           {time}
         </AppText>
         <AppText color={textColor}>{message}</AppText>
@@ -51,9 +68,7 @@ export function ReminderRow({ reminder, onPress }: ReminderRowProps) {
         role="switch"
         aria-checked={enabled}
         aria-label={t('reminders.switchLabel', { time, message })}
-        onPress={() =>
-          attemptWrite(() => saveReminder({ ...reminder, enabled: !enabled }))
-        }
+        onPress={() => attemptWrite(toggleReminder)}
         style={styles.switch}
       >
         <SwitchIndicator isOn={enabled} />
@@ -63,11 +78,16 @@ export function ReminderRow({ reminder, onPress }: ReminderRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  summary: { flex: 1, gap: 2, paddingVertical: spacing.md },
+  summary: { gap: 2, paddingVertical: spacing.md },
+  time: { marginEnd: SWITCH_WIDTH },
+  // Only the time shares a line with the switch, so the other text keeps the full width.
   switch: {
+    position: 'absolute',
+    top: spacing.xs,
+    end: 0,
+    width: SWITCH_WIDTH,
     minHeight: MIN_TOUCH_SIZE,
-    marginTop: spacing.sm,
+    alignItems: 'flex-end',
     justifyContent: 'center',
   },
 });

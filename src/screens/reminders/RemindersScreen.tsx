@@ -1,6 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -34,13 +35,15 @@ export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>) {
     <Screen title={t('reminders.title')} footer={!isEmpty && addControl}>
       <NotificationBanner />
       {isEmpty ? (
-        <EmptyState
-          icon={Bell}
-          title={t('reminders.empty.title')}
-          message={t('reminders.empty.message')}
-        >
-          {addControl}
-        </EmptyState>
+        <View style={styles.empty}>
+          <EmptyState
+            icon={Bell}
+            title={t('reminders.empty.title')}
+            message={t('reminders.empty.message')}
+          >
+            {addControl}
+          </EmptyState>
+        </View>
       ) : (
         <RowGroup>
           {reminders.map(reminder => (
@@ -59,3 +62,7 @@ export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  empty: { flexGrow: 0.7, justifyContent: 'center' },
+});

@@ -78,11 +78,12 @@ async function runSync(
   localization: Localization,
 ): Promise<SyncResult> {
   const { notifier } = context.adapters;
+  // Read first, so that a reminder enabled after a prompt is never judged by the status before it.
+  const reminders = context.database.reminders.listAll();
   const permissionStatus = await limitDuration(notifier.getPermissionStatus());
   const canScheduleExactly = await limitDuration(notifier.canScheduleExactly());
   const pendingIds = await limitDuration(notifier.listPendingIds());
 
-  const reminders = context.database.reminders.listAll();
   const plan =
     permissionStatus === 'granted'
       ? createPlan(context, reminders, localization)

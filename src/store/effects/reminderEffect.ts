@@ -27,11 +27,13 @@ export function startReminderEffect(store: AppStore): Unsubscribe {
 
   /** A restore can bring enabled reminders to a device that was never asked for permission. */
   async function syncAndRequestPermission(): Promise<void> {
+    const hasEnabledReminder = store
+      .getState()
+      .reminders.some(({ enabled }) => enabled);
     await syncReminders();
-    const { notificationPermission, reminders } = store.getState();
     if (
-      notificationPermission === 'notDetermined' &&
-      reminders.some(({ enabled }) => enabled)
+      hasEnabledReminder &&
+      store.getState().notificationPermission === 'notDetermined'
     ) {
       await requestReminderPermission();
       await syncReminders();
