@@ -94,7 +94,7 @@ export function CycleGridCard({ pattern }: { pattern: ItemPattern }) {
           />
         ))}
         <View style={[cellMargins, styles.axis]}>
-          <DayAxis pattern={pattern} />
+          <DayAxis pattern={pattern} labels="premenstrual" />
         </View>
       </View>
       <ChartLegend

@@ -181,7 +181,7 @@ export function DayAverageChart({ pattern }: { pattern: ItemPattern }) {
               ),
             )}
           </View>
-          <DayAxis pattern={pattern} />
+          <DayAxis pattern={pattern} labels="ends" />
         </View>
       </View>
       {hasLargeText && <ChartLegend entries={legendEntries} />}

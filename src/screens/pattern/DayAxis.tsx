@@ -11,8 +11,14 @@ import { useTheme } from '../../hooks/useTheme';
 import { spacing } from '../../theme';
 import { dayStyles, getPeriodSpan, getSpanStyle } from './dayLayout';
 
-/** Underlines the week before and the period, and names days −14, 1 and 10. */
-export function DayAxis({ pattern }: { pattern: ItemPattern }) {
+interface DayAxisProps {
+  pattern: ItemPattern;
+  /** `ends` names days −14 and 10. `premenstrual` names the week before instead. */
+  labels: 'ends' | 'premenstrual';
+}
+
+/** Underlines the week before and the period. */
+export function DayAxis({ pattern, labels }: DayAxisProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
@@ -37,17 +43,24 @@ export function DayAxis({ pattern }: { pattern: ItemPattern }) {
         <AppText
           variant="caption"
           color="textMuted"
-          style={{ flex: PERIOD_START_INDEX }}
+          align={labels === 'ends' ? 'left' : 'right'}
+          style={styles.leadingLabel}
         >
-          {t('pattern.axis.firstDay')}
+          {t(
+            labels === 'ends'
+              ? 'pattern.axis.firstDay'
+              : 'pattern.premenstrualWindow',
+          )}
         </AppText>
         <View style={styles.periodLabels}>
           <AppText variant="caption" color="textMuted">
             {t('pattern.axis.period')}
           </AppText>
-          <AppText variant="caption" color="textMuted" style={styles.lastDay}>
-            {t('pattern.axis.lastDay')}
-          </AppText>
+          {labels === 'ends' && (
+            <AppText variant="caption" color="textMuted" style={styles.lastDay}>
+              {t('pattern.axis.lastDay')}
+            </AppText>
+          )}
         </View>
       </View>
     </View>
@@ -56,8 +69,12 @@ export function DayAxis({ pattern }: { pattern: ItemPattern }) {
 
 const styles = StyleSheet.create({
   axis: { gap: spacing.xs, marginTop: spacing.xs },
+  leadingLabel: {
+    width: `${(100 * PERIOD_START_INDEX) / WINDOW_DAY_COUNT}%`,
+    paddingRight: spacing.sm,
+  },
   periodLabels: {
-    flex: WINDOW_DAY_COUNT - PERIOD_START_INDEX,
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.xs,

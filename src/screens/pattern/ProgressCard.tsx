@@ -8,6 +8,7 @@ import { Divider } from '../../components/Divider';
 import { isTrackingPaused } from '../../domain/cycle';
 import { addDays } from '../../domain/date';
 import {
+  isRatingItem,
   isWindowComplete,
   MIN_KNOWN_DAYS_PER_WINDOW,
   MIN_PATTERN_CYCLE_COUNT,
@@ -118,6 +119,9 @@ export function ProgressCard({ pattern }: { pattern: ItemPattern }) {
   const currentDate = useAppStore(state => state.currentDate);
   const isPaused = isTrackingPaused(currentDate, useCycleOptions());
   const latestWindow = useLatestWindow();
+  const ruleKey = isRatingItem(pattern.item)
+    ? 'pattern.progress.ratingRule'
+    : 'pattern.progress.rule';
   return (
     <Card title={t('pattern.progress.title')}>
       <Meter
@@ -126,7 +130,7 @@ export function ProgressCard({ pattern }: { pattern: ItemPattern }) {
         requiredCount={MIN_PATTERN_CYCLE_COUNT}
       />
       <AppText variant="footnote" color="textMuted">
-        {t(isPaused ? 'pattern.progress.paused' : 'pattern.progress.rule')}
+        {t(isPaused ? 'pattern.progress.paused' : ruleKey)}
       </AppText>
       {!isPaused && latestWindow && (
         <WindowProgress periodWindow={latestWindow} item={pattern.item} />

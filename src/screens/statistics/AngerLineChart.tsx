@@ -19,7 +19,6 @@ const PLOT_TOP = 9;
 const PLOT_INSET = 8;
 const POINT_RADIUS = 3.5;
 const AXIS_WIDTH = 18;
-const DATE_LABEL_WIDTH = 80;
 
 /** The height without the date labels. */
 export const LINE_CHART_HEIGHT = PLOT_TOP + PLOT_HEIGHT;
@@ -43,23 +42,52 @@ function createAreaPath(weeks: readonly AngerWeek[], pointSpacing: number) {
     .join('');
 }
 
+interface WeekLabelsProps {
+  weeks: readonly AngerWeek[];
+  pointSpacing: number;
+}
+
+/** Names the first and last week, and the middle one unless the text is large. */
+function WeekLabels({ weeks, pointSpacing }: WeekLabelsProps) {
+  const { formatDate } = useLocalization();
+  const { hasLargeText } = useTheme();
+  const lastIndex = weeks.length - 1;
+  const middleIndex = Math.floor(lastIndex / 2);
+  const middleOffset = (middleIndex - lastIndex / 2) * pointSpacing;
+
+  function renderLabel(index: number, align: 'left' | 'center' | 'right') {
+    return (
+      <AppText
+        variant="caption"
+        color="textMuted"
+        align={align}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={[styles.weekLabel, align === 'center' && { left: middleOffset }]}
+      >
+        {formatDate(weeks[index]!.startDate, 'shortDayMonth')}
+      </AppText>
+    );
+  }
+
+  return (
+    <View style={[styles.overlay, styles.weekLabels]}>
+      {renderLabel(0, 'left')}
+      {!hasLargeText && renderLabel(middleIndex, 'center')}
+      {renderLabel(lastIndex, 'right')}
+    </View>
+  );
+}
+
 /** The axes are ordinary text, because the library's labels follow neither the theme's fonts nor its text scale. */
 export function AngerLineChart({ weeks }: { weeks: readonly AngerWeek[] }) {
   const width = useCardContentWidth();
-  const { formatDate, formatInteger } = useLocalization();
+  const { formatInteger } = useLocalization();
   const { colors, fontScale, getTextStyle } = useTheme();
   const { lineHeight } = getTextStyle('caption');
   const axisWidth = AXIS_WIDTH * fontScale;
   const plotWidth = width - axisWidth;
   const pointSpacing = (plotWidth - 2 * PLOT_INSET) / (weeks.length - 1);
-  const labelWidth = DATE_LABEL_WIDTH * fontScale;
-  const weeksPerLabel = Math.ceil(labelWidth / pointSpacing);
-  const dateLabels = weeks
-    .map(({ startDate }, index) => ({ startDate, left: index * pointSpacing }))
-    .filter(
-      ({ left }, index) =>
-        index % weeksPerLabel === 0 && left + 0.75 * labelWidth <= plotWidth,
-    );
 
   return (
     <>
@@ -111,20 +139,19 @@ export function AngerLineChart({ weeks }: { weeks: readonly AngerWeek[] }) {
           yAxisExtraHeight={PLOT_TOP + 1}
           disableScroll
         />
-        {dateLabels.map(({ startDate, left }) => (
-          <AppText
-            key={startDate}
-            variant="caption"
-            color="textMuted"
-            numberOfLines={1}
-            style={[styles.overlay, { top: LINE_CHART_HEIGHT, left }]}
-          >
-            {formatDate(startDate, 'shortDayMonth')}
-          </AppText>
-        ))}
+        <WeekLabels weeks={weeks} pointSpacing={pointSpacing} />
       </View>
     </>
   );
 }
 
-const styles = StyleSheet.create({ overlay: { position: 'absolute' } });
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute' },
+  weekLabels: {
+    top: LINE_CHART_HEIGHT,
+    left: 0,
+    right: 0,
+    flexDirection: 'row',
+  },
+  weekLabel: { flex: 1 },
+});

@@ -13,7 +13,7 @@ import { blendColors, spacing, type Colors } from '../../theme';
 import { ChartFrame } from './ChartFrame';
 
 const BAR_THICKNESS = 14;
-const SEGMENT_GAP = 1.5;
+const MAX_SEGMENT_GAP = 1.5;
 const COUNT_WIDTH = 30;
 const MAX_NAME_WIDTH = 120;
 /** gifted-charts rotates a vertical chart to make a horizontal one. These shifts return its origin to the top left. */
@@ -58,13 +58,16 @@ function SymptomBars({ symptomDays }: SymptomDaysProps) {
     : Math.min(0.4 * width, MAX_NAME_WIDTH * fontScale);
   const maxBarLength = width - barLeft - COUNT_WIDTH * fontScale;
   const maxDayCount = Math.max(...symptomDays.map(row => row.dayCount));
+  const dayLength = maxBarLength / maxDayCount;
+  // A gap is cut from the next segment, so it must be shorter than one day.
+  const segmentGap = Math.min(MAX_SEGMENT_GAP, dayLength / 2);
 
   const stackData = symptomDays.map(({ dayCountBySeverity }) => ({
     stacks: SEVERITIES.filter(severity => dayCountBySeverity[severity] > 0).map(
       (severity, index) => ({
         value: dayCountBySeverity[severity],
         color: getSeverityColor(colors, severity),
-        marginBottom: index === 0 ? 0 : SEGMENT_GAP,
+        marginBottom: index === 0 ? 0 : segmentGap,
       }),
     ),
   }));
@@ -116,10 +119,7 @@ function SymptomBars({ symptomDays }: SymptomDaysProps) {
               styles.overlay,
               {
                 top: barTop + (BAR_THICKNESS - lineHeight) / 2,
-                left:
-                  barLeft +
-                  (dayCount / maxDayCount) * maxBarLength +
-                  spacing.sm,
+                left: barLeft + dayCount * dayLength + spacing.sm,
               },
             ]}
           >
