@@ -6,12 +6,18 @@ const FONT_URLS = import.meta.glob<string>('../../src/assets/fonts/*.ttf', {
   eager: true,
 });
 
-/** Registers each bundled font under its file name, which is its PostScript name, as on a phone. */
+/**
+ * Declares each bundled font under its file name, which is its PostScript name, as on a phone.
+ * They go in a style sheet because html2canvas copies style sheets, and not `document.fonts`.
+ */
 export async function loadFonts(): Promise<void> {
-  await Promise.all(
-    Object.entries(FONT_URLS).map(async ([path, url]) => {
+  const style = document.createElement('style');
+  style.textContent = Object.entries(FONT_URLS)
+    .map(([path, url]) => {
       const family = getFileName(path).replace('.ttf', '');
-      document.fonts.add(await new FontFace(family, `url(${url})`).load());
-    }),
-  );
+      return `@font-face { font-family: "${family}"; src: url("${url}"); }`;
+    })
+    .join('\n');
+  document.head.append(style);
+  await Promise.all([...document.fonts].map(font => font.load()));
 }

@@ -76,8 +76,8 @@
 .panel {
   box-sizing: border-box;
   flex: 0 1 680px;
-  height: min(100%, 860px);
-  padding: 24px 0;
+  height: 100%;
+  padding: max(24px, 50vh - 410px) 0 24px;
   overflow-y: auto;
 }
 
