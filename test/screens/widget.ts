@@ -1,0 +1,35 @@
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+import { pressControl } from '../browser/previewPage';
+import type { ScreenState } from '../browser/screenCatalog';
+
+async function openWidget(page: Page, t: TFunction): Promise<void> {
+  await pressControl(page, t('shell.tabs.Settings'), 'tab');
+  await pressControl(page, new RegExp(`^${t('settings.widget')}`));
+}
+
+export const states: ScreenState[] = [
+  {
+    name: 'withMood',
+    query: { scenario: 'threePeriods' },
+    isFullHeight: true,
+    async open(page, t) {
+      await pressControl(page, new RegExp(`^${t('common.moods.angry')}`));
+      await openWidget(page, t);
+    },
+  },
+  { name: 'empty', query: { scenario: 'empty' }, open: openWidget },
+  {
+    name: 'late',
+    query: { scenario: 'threePeriods', now: '2027-03-28T09:00' },
+    open: openWidget,
+  },
+  {
+    name: 'hiddenByLock',
+    query: {
+      scenario: 'threePeriods',
+      diary: { settings: { appLockEnabled: true } },
+    },
+    open: openWidget,
+  },
+];
