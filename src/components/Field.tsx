@@ -32,7 +32,7 @@ export function useInputStyle(
   isActive: boolean,
 ): ViewStyle[] {
   const { colors } = useTheme();
-  const borderColor = isActive ? colors.accentStrong : colors.border;
+  const borderColor = isActive ? colors.textMuted : colors.border;
   return [
     styles.input,
     {

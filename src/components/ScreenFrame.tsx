@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode, Ref } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -6,6 +6,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useScrollToFocusedInput } from '../hooks/useScrollToFocusedInput';
 import { MAX_CONTENT_WIDTH, SCREEN_PADDING, spacing } from '../theme';
 import { ScreenBackground } from './ScreenBackground';
 
@@ -14,7 +15,6 @@ export interface ScreenBodyProps {
   footer?: ReactNode;
   /** False when `children` is a list that scrolls itself. Give the list `useScreenContentStyle()`. */
   isScrollable?: boolean;
-  scrollRef?: Ref<ScrollView>;
 }
 
 interface ScreenFrameProps extends ScreenBodyProps {
@@ -36,11 +36,11 @@ export function ScreenFrame({
   header,
   footer,
   isScrollable = true,
-  scrollRef,
   children,
 }: PropsWithChildren<ScreenFrameProps>) {
   const insets = useSafeAreaInsets();
   const contentStyle = useScreenContentStyle();
+  const focusedInputProps = useScrollToFocusedInput();
   const safeAreaStyle = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -51,12 +51,14 @@ export function ScreenFrame({
       <ScreenBackground />
       <KeyboardAvoidingView
         behavior="padding"
+        // The keyboard covers the home indicator, whose inset the footer already has.
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.fill, safeAreaStyle]}
       >
         {header && <View style={[styles.column, styles.header]}>{header}</View>}
         {isScrollable ? (
           <ScrollView
-            ref={scrollRef}
+            {...focusedInputProps}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="interactive"
             contentContainerStyle={contentStyle}

@@ -11,6 +11,9 @@ export function toSearchText(text: string): string {
       // Lower case first, then upper case, unifies both forms of sharp s and of sigma.
       .toLowerCase()
       .toUpperCase()
+      // Keyboards differ in which form of these they type.
+      .replace(/[‘’]/g, "'")
+      .replaceAll('Œ', 'OE')
       .normalize('NFC')
   );
 }

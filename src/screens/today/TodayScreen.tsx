@@ -9,6 +9,7 @@ import { TabScreen } from '../../components/TabScreen';
 import { getDefaultCheckInDate } from '../../domain/date';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useLocalization } from '../../hooks/useLocalization';
+import { BackupHintCard } from './BackupHintCard';
 import { CheckInOffer } from './CheckInOffer';
 import { CycleSection } from './CycleSection';
 import { MoodCard } from './MoodCard';
@@ -49,6 +50,7 @@ export function TodayScreen() {
         date={getDefaultCheckInDate(currentDate, isLateNight)}
         label={isLateNight ? t('checkIn.yesterdayTitle') : t('checkIn.title')}
       />
+      <BackupHintCard />
       <CheckInOffer />
     </TabScreen>
   );

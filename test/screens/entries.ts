@@ -1,0 +1,82 @@
+import { fillDisk, pressControl } from '../browser/previewPage';
+import type { ScreenState } from '../browser/screenCatalog';
+
+const DIARY = { scenario: 'sixMonths' } as const;
+
+async function logAnger(page, t) {
+  await pressControl(
+    page,
+    new RegExp(`^${t('common.moods.angry')}\\P{L}.*3`, 'u'),
+  );
+}
+
+async function openNewMood(page, t) {
+  await pressControl(page, t('entries.addMood'));
+}
+
+async function openYesterday(page, t) {
+  await pressControl(page, new RegExp(t('today.logYesterday')));
+}
+
+export const states: ScreenState[] = [
+  { name: 'today', query: DIARY, isFullHeight: true },
+  { name: 'moodToast', query: DIARY, open: logAnger },
+  {
+    name: 'saveFailed',
+    async open(page, t) {
+      await fillDisk(page);
+      await logAnger(page, t);
+    },
+  },
+  { name: 'lateNight', query: { ...DIARY, now: '2027-03-22T01:30' } },
+  {
+    name: 'dayDetail',
+    query: { ...DIARY, now: '2027-03-21T01:30' },
+    isFullHeight: true,
+    open: openYesterday,
+  },
+  {
+    name: 'dayDetailEmpty',
+    query: { now: '2027-03-21T01:30' },
+    isFullHeight: true,
+    open: openYesterday,
+  },
+  {
+    name: 'moodEditorNoMood',
+    async open(page, t) {
+      await openNewMood(page, t);
+      await pressControl(page, t('common.actions.save'));
+    },
+  },
+  {
+    name: 'moodEditorLongNote',
+    async open(page, t) {
+      await logAnger(page, t);
+      await pressControl(page, t('entries.addNote'));
+      await page.getByRole('textbox').fill('W'.repeat(504));
+    },
+  },
+  {
+    name: 'discardSheet',
+    async open(page, t) {
+      await openNewMood(page, t);
+      await page.getByRole('textbox').fill('A draft');
+      await pressControl(page, t('common.actions.back'));
+    },
+  },
+  {
+    name: 'checkIn',
+    isFullHeight: true,
+    async open(page, t) {
+      await pressControl(page, t('today.lowLink'));
+      await page.getByRole('radio').nth(3).click();
+    },
+  },
+  {
+    name: 'dayNoteEditor',
+    async open(page, t) {
+      await pressControl(page, t('today.lowLink'));
+      await pressControl(page, new RegExp(t('entries.dayNote.add')));
+    },
+  },
+];
