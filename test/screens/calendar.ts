@@ -1,7 +1,24 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
+import { SYMPTOMS } from '../../src/domain/model';
 import { pressControl } from '../browser/previewPage';
 import type { ScreenState } from '../browser/screenCatalog';
+import {
+  createDayNote,
+  createMoodEntry,
+  createSymptomEntry,
+} from '../support/createEntries';
+import { createPeriods } from '../support/createPeriods';
+
+const LONG_ENTRIES = {
+  moodEntries: [
+    createMoodEntry({ note: 'A long afternoon with no break. '.repeat(15) }),
+  ],
+  symptomEntries: SYMPTOMS.map(symptom => createSymptomEntry({ symptom })),
+  dayNotes: [
+    createDayNote({ text: 'Slept badly and woke early. '.repeat(70) }),
+  ],
+};
 
 async function openCalendar(page: Page, t: TFunction): Promise<void> {
   await pressControl(page, t('calendar.title'), 'tab');
@@ -30,16 +47,24 @@ export const states: ScreenState[] = [
     query: { scenario: 'sixMonths' },
     async open(page, t) {
       await openCalendar(page, t);
-      await pressControl(page, t('calendar.previousMonth'));
-      await pressControl(page, t('calendar.previousMonth'));
+      await pressControl(page, t('calendar.nextMonth'));
+      await pressControl(page, t('calendar.nextMonth'));
     },
   },
   {
     name: 'late',
-    query: { scenario: 'threePeriods', now: '2027-03-28T09:00' },
+    query: {
+      now: '2027-03-28T09:00',
+      diary: { periods: createPeriods([28, 28]) },
+    },
     open: openCalendar,
   },
   { name: 'journal', query: { scenario: 'tenYears' }, open: openJournal },
+  {
+    name: 'journal-longest-text',
+    query: { diary: LONG_ENTRIES },
+    open: openJournal,
+  },
   { name: 'journal-empty', query: { scenario: 'empty' }, open: openJournal },
   {
     name: 'journal-search',

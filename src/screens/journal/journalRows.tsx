@@ -6,32 +6,26 @@ import { AppText } from '../../components/AppText';
 import { IconTile } from '../../components/IconTile';
 import { SYMPTOM_ICONS } from '../../components/symptomIcons';
 import { Touchable } from '../../components/Touchable';
-import { getDaysBetween, type LocalDate } from '../../domain/date';
+import { addDays, type LocalDate } from '../../domain/date';
 import type { JournalDay } from '../../domain/journal';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useCycleStatus } from '../../hooks/useCycleStatus';
+import { useDayTitle } from '../../hooks/useDayTitle';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useTheme } from '../../hooks/useTheme';
 import { getCycleDayText } from '../../i18n/cycleText';
-import type { Localization } from '../../i18n/localization';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme';
 
 const COLLAPSED_NOTE_LINE_COUNT = 5;
 
-function formatDayTitle(
-  date: LocalDate,
-  currentDate: LocalDate,
-  { t, formatDate }: Localization,
-): string {
-  const isCurrentYear = date.slice(0, 4) === currentDate.slice(0, 4);
-  switch (getDaysBetween(date, currentDate)) {
-    case 0:
-      return t('journal.today');
-    case 1:
-      return t('journal.yesterday');
-    default:
-      return formatDate(date, isCurrentYear ? 'weekdayDayMonth' : 'fullDate');
+function useRelativeDayTitle(date: LocalDate): string {
+  const { t } = useTranslation();
+  const dayTitle = useDayTitle(date);
+  const currentDate = useAppStore(state => state.currentDate);
+  if (date === currentDate) {
+    return t('journal.today');
   }
+  return date === addDays(currentDate, -1) ? t('journal.yesterday') : dayTitle;
 }
 
 interface RowProps {
@@ -44,14 +38,12 @@ export function DayHeaderRow({
 }: RowProps & { date: LocalDate }) {
   const { colors } = useTheme();
   const localization = useLocalization();
-  const currentDate = useAppStore(state => state.currentDate);
+  const title = useRelativeDayTitle(date);
   const cycleDayText = getCycleDayText(useCycleStatus(date), localization);
   return (
     <Touchable onPress={onPress} style={styles.header}>
       <View style={styles.fill}>
-        <AppText variant="heading">
-          {formatDayTitle(date, currentDate, localization)}
-        </AppText>
+        <AppText variant="heading">{title}</AppText>
         {cycleDayText !== null && (
           <AppText variant="caption" color="textMuted">
             {cycleDayText}
