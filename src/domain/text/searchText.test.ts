@@ -18,6 +18,8 @@ it.each([
   ['stacked Vietnamese accents', 'Mệt', 'met'],
   ['Greek accents and the final sigma', 'θυμός', 'ΘΥΜΟΣ'],
   ['Cyrillic case and accents', 'Всё ХОРОШО', 'все хорошо'],
+  ['the French ligature', 'Mal au cœur', 'coeur'],
+  ['the shape of an apostrophe', 'I didn’t sleep', "didn't"],
   ['full-width letters', 'ＰＭＳ', 'pms'],
   ['half-width katakana', 'ﾀﾞﾙｲ', 'ダルイ'],
 ])('ignores %s', (_difference, note, input) => {
