@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { pressControl } from '../browser/previewPage';
 import type { ScreenState } from '../browser/screenCatalog';
+import { createMoodEntry, createSymptomEntry } from '../support/createEntries';
 
 const PAUSED_DIARY = {
   trackingPauses: [{ id: 'pause', startDate: '2027-03-15', endDate: null }],
@@ -28,26 +29,10 @@ async function openPattern(page: Page, t: TFunction) {
 
 const FIRST_ENTRIES = {
   moodEntries: [
-    {
-      id: 'mood',
-      kind: 'anger' as const,
-      level: 1,
-      note: '',
-      date: '2027-02-24',
-      recordedAt: Date.UTC(2027, 1, 24, 12),
-      updatedAt: Date.UTC(2027, 1, 24, 12),
-      utcOffsetMinutes: 60,
-      origin: 'user' as const,
-    },
+    createMoodEntry({ date: '2027-02-24', kind: 'anger', level: 1 }),
   ],
   symptomEntries: [
-    {
-      id: 'symptom',
-      date: '2027-03-02',
-      symptom: 'bloating' as const,
-      severity: 'moderate' as const,
-      origin: 'user' as const,
-    },
+    createSymptomEntry({ date: '2027-03-02', symptom: 'bloating' }),
   ],
 };
 
