@@ -12,7 +12,7 @@ import { blendColors, getMoodColor, type Colors } from '../theme';
 import type { Icon } from './icon';
 import { IconTile } from './IconTile';
 
-const MOOD_ICONS: Record<MoodName, Icon> = {
+export const MOOD_ICONS: Record<MoodName, Icon> = {
   annoyed: FaceExpressionless,
   angry: FaceAngry,
   furious: Flame,

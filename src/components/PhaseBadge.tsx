@@ -12,7 +12,7 @@ import { blendColors, radius, spacing, type Colors } from '../theme';
 import { AppText } from './AppText';
 import type { Icon } from './icon';
 
-const PHASE_ICONS: Record<Phase, Icon> = {
+export const PHASE_ICONS: Record<Phase, Icon> = {
   menstrual: Droplet,
   follicular: Sprout,
   ovulation: Sun,

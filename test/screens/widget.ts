@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { pressControl } from '../browser/previewPage';
 import type { ScreenState } from '../browser/screenCatalog';
+import { createPeriod, createPeriods } from '../support/createPeriods';
 
 async function openWidget(page: Page, t: TFunction): Promise<void> {
   await pressControl(page, t('shell.tabs.Settings'), 'tab');
@@ -20,8 +21,16 @@ export const states: ScreenState[] = [
   },
   { name: 'empty', query: { scenario: 'empty' }, open: openWidget },
   {
+    name: 'firstPeriod',
+    query: { diary: { periods: [createPeriod('2027-03-19', null)] } },
+    open: openWidget,
+  },
+  {
     name: 'late',
-    query: { scenario: 'threePeriods', now: '2027-03-28T09:00' },
+    query: {
+      now: '2027-03-28T09:00',
+      diary: { periods: createPeriods([28, 28]) },
+    },
     open: openWidget,
   },
   {

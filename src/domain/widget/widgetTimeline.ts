@@ -65,7 +65,7 @@ export const WidgetEntrySchema = v.object({
   date: v.string(),
   snapshot: CycleSnapshotSchema,
   phase: WidgetBadgeSchema,
-  /** The countdown. Without a prediction it is the reason, and `caption` is null. */
+  /** A short count in large type. If `caption` is null, it is a sentence in small type. */
   headline: v.string(),
   caption: v.nullable(v.string()),
   segments: v.array(WidgetSegmentSchema),

@@ -19,7 +19,12 @@ import {
   getPhaseText,
 } from '../../i18n/cycleText';
 import type { Localization } from '../../i18n/localization';
-import { getMoodColor, getPhaseTextColor, type Colors } from '../../theme';
+import {
+  blendColors,
+  getMoodColor,
+  getPhaseTextColor,
+  type Colors,
+} from '../../theme';
 import {
   applyOpacity,
   createColorAdapter,
@@ -54,8 +59,15 @@ function createPhaseBadge(
   const fillColorName = phase === 'unknown' ? 'textMuted' : phase;
   return {
     icon: phase,
-    label: getPhaseText(status, localization),
-    color: adaptColor(colors => getPhaseTextColor(colors, phase)),
+    // The full name of the unknown phase is too wide for a small widget.
+    label:
+      phase === 'unknown'
+        ? localization.t('widget.unknownPhase')
+        : getPhaseText(status, localization),
+    // The widget's tinted background needs more contrast than a card does.
+    color: adaptColor(colors =>
+      blendColors(getPhaseTextColor(colors, phase), colors.text, 0.75),
+    ),
     fill: adaptColor(colors =>
       applyOpacity(colors[fillColorName], FILL_OPACITY),
     ),
@@ -77,6 +89,21 @@ function createMoodBadge(
   };
 }
 
+/** Until there are enough periods to predict, the cycle day takes the countdown's position. */
+function getHeadlineText(status: CycleStatus, localization: Localization) {
+  const countdown = getCountdownText(status, localization);
+  if (
+    status.noPredictionReason !== 'tooFewPeriods' ||
+    status.cycleDay === null
+  ) {
+    return countdown;
+  }
+  return {
+    headline: localization.t('widget.cycleDay', { day: status.cycleDay }),
+    caption: countdown.headline,
+  };
+}
+
 function createEntry(
   date: LocalDate,
   status: CycleStatus,
@@ -87,7 +114,7 @@ function createEntry(
   const { t } = localization;
   const { phase, cycleDay, daysUntilPeriod, avgCycleLength, predictedStarts } =
     status;
-  const { headline, caption } = getCountdownText(status, localization);
+  const { headline, caption } = getHeadlineText(status, localization);
   const moodBadge = createMoodBadge(mood, context);
   const moodCaption = t('widget.moodCaption');
   const cycleSummary = getCycleSummaryText(status, localization);

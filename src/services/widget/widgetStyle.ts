@@ -1,6 +1,6 @@
 import type { Language, Settings } from '../../domain/model';
 import type { AdaptiveColor, WidgetStyle } from '../../domain/widget';
-import { getColors, type Colors } from '../../theme';
+import { blendColors, getColors, type Colors } from '../../theme';
 import { createTextStyle } from '../../theme/typography';
 
 /** Evaluates `selectColor` for the system's light and dark appearance. */
@@ -35,7 +35,9 @@ export function createWidgetStyle(
     backgroundTop: adaptColor(colors => colors.accentSoft),
     backgroundBottom: adaptColor(colors => colors.surface),
     text: adaptColor(colors => colors.text),
-    mutedText: adaptColor(colors => colors.textMuted),
+    mutedText: adaptColor(colors =>
+      blendColors(colors.textMuted, colors.text, 0.75),
+    ),
     accent: adaptColor(colors => colors.accentStrong),
     headlineFont: createTextStyle(language, 1, 'hero').fontFamily ?? null,
     labelFont: createTextStyle(language, 1, 'label').fontFamily ?? null,
