@@ -1,57 +1,90 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { findLongInterval, isTrackingPaused } from '../domain/cycle';
+import {
+  findLongInterval,
+  isTrackingPaused,
+  type LongInterval,
+} from '../domain/cycle';
+import type { PeriodRecord } from '../domain/model';
 import { useAppStore } from '../hooks/useAppStore';
 import { useCycleOptions } from '../hooks/useCycleOptions';
 import { useLocalization } from '../hooks/useLocalization';
 import { usePeriodWrites } from '../hooks/usePeriodWrites';
+import { useSheet, type SheetState } from '../hooks/useSheet';
+import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { CyclePrompt } from './CyclePrompt';
 
-/** Asks whether a period went unlogged in an unusually long cycle. Renders nothing without one. */
-export function LongCyclePrompt() {
+function LongCycleSheet({
+  subject,
+  isVisible,
+  closeSheet,
+  answerSheet,
+}: SheetState<LongInterval<PeriodRecord>>) {
   const { t, formatDate } = useLocalization();
   const navigation = useNavigation();
-  const periods = useAppStore(state => state.periods);
-  const currentDate = useAppStore(state => state.currentDate);
-  const options = useCycleOptions();
   const { reviewCycle } = usePeriodWrites();
-  const interval = useMemo(
-    () => findLongInterval(periods, options),
-    [options, periods],
-  );
-  if (!interval || isTrackingPaused(currentDate, options)) {
+  if (!subject) {
     return null;
   }
 
-  const { period, length, suggestedStartDate } = interval;
+  const { period, length, suggestedStartDate: startDate } = subject;
   return (
-    <CyclePrompt
+    <BottomSheet
+      isVisible={isVisible}
+      title={t('periods.longCycle.title')}
       message={t('periods.longCycle.message', {
         date: formatDate(period.startDate, 'dayMonth'),
         count: length,
       })}
+      onClose={closeSheet}
     >
       <Button
-        shape="pill"
-        variant="outline"
         label={t('periods.longCycle.add')}
         onPress={() =>
-          navigation.navigate('PeriodEditor', { startDate: suggestedStartDate })
+          answerSheet(() => navigation.navigate('PeriodEditor', { startDate }))
         }
       />
       <Button
-        shape="pill"
-        variant="outline"
+        variant="secondary"
         label={t('periods.longCycle.exclude')}
-        onPress={() => reviewCycle(period.id, 'excluded')}
+        onPress={() => answerSheet(() => reviewCycle(period.id, 'excluded'))}
       />
       <Button
-        shape="pill"
-        variant="outline"
+        variant="secondary"
         label={t('periods.longCycle.keep')}
-        onPress={() => reviewCycle(period.id, 'kept')}
+        onPress={() => answerSheet(() => reviewCycle(period.id, 'kept'))}
       />
-    </CyclePrompt>
+      <Button
+        variant="plain"
+        label={t('common.actions.notNow')}
+        onPress={closeSheet}
+      />
+    </BottomSheet>
+  );
+}
+
+/** Asks whether a period went unlogged in an unusually long cycle. Shows nothing without one. */
+export function LongCyclePrompt() {
+  const { t } = useLocalization();
+  const periods = useAppStore(state => state.periods);
+  const currentDate = useAppStore(state => state.currentDate);
+  const options = useCycleOptions();
+  const sheet = useSheet<LongInterval<PeriodRecord>>();
+  const interval = useMemo(
+    () => findLongInterval(periods, options),
+    [options, periods],
+  );
+  return (
+    <>
+      {interval && !isTrackingPaused(currentDate, options) && (
+        <CyclePrompt
+          message={t('periods.longCycle.prompt', { count: interval.length })}
+          actionLabel={t('periods.longCycle.review')}
+          onPress={() => sheet.openSheet(interval)}
+        />
+      )}
+      <LongCycleSheet {...sheet} />
+    </>
   );
 }

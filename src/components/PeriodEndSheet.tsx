@@ -7,11 +7,9 @@ import {
 import type { LocalDate } from '../domain/date';
 import { useAppStore } from '../hooks/useAppStore';
 import { useLocalization } from '../hooks/useLocalization';
-import type {
-  PeriodEndRequest,
-  PeriodEndSheetState,
-} from '../hooks/usePeriodEndSheet';
+import type { PeriodEndRequest } from '../hooks/usePeriodActions';
 import { usePeriodWrites } from '../hooks/usePeriodWrites';
+import type { SheetState } from '../hooks/useSheet';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { DateField } from './DateTimeField';
@@ -24,7 +22,7 @@ interface EndChoicesProps {
 }
 
 function EndChoices({ request, isActive, onSaved }: EndChoicesProps) {
-  const { openPeriod, nextPeriod, startsWithDateField } = request;
+  const { openPeriod, nextPeriod } = request;
   const { t, formatDate } = useLocalization();
   const periods = useAppStore(state => state.periods);
   const currentDate = useAppStore(state => state.currentDate);
@@ -34,9 +32,7 @@ function EndChoices({ request, isActive, onSaved }: EndChoicesProps) {
   const [suggestedDate] = useState(() =>
     suggestEndDate(openPeriod.startDate, knownPeriods, currentDate),
   );
-  const [pickedDate, setPickedDate] = useState(
-    startsWithDateField ? suggestedDate : null,
-  );
+  const [pickedDate, setPickedDate] = useState<LocalDate | null>(null);
   const [errorMessage, setErrorMessage] = useState<string>();
 
   function saveEnd(endDate: LocalDate): void {
@@ -99,13 +95,13 @@ function EndChoices({ request, isActive, onSaved }: EndChoicesProps) {
 }
 
 interface PeriodEndSheetProps {
-  sheet: PeriodEndSheetState;
+  sheet: SheetState<PeriodEndRequest>;
   onSaved?(): void;
 }
 
 /** Asks on which day an open period ended. */
 export function PeriodEndSheet({ sheet, onSaved }: PeriodEndSheetProps) {
-  const { request, isVisible, closeSheet } = sheet;
+  const { subject: request, isVisible, closeSheet } = sheet;
   const { t, formatDate } = useLocalization();
   const periods = useAppStore(state => state.periods);
   if (!request) {

@@ -5,8 +5,14 @@ import type { LocalDate } from '../domain/date';
 import type { PeriodRecord } from '../domain/model';
 import type { PeriodDraft } from '../store/slices/periodSlice';
 import { useAppStoreApi } from './useAppStore';
-import { usePeriodEndSheet } from './usePeriodEndSheet';
 import { usePeriodWrites, type SavedToastOptions } from './usePeriodWrites';
+import { useSheet } from './useSheet';
+
+export interface PeriodEndRequest {
+  openPeriod: PeriodRecord;
+  /** A later period that is saved together with the end. */
+  nextPeriod?: PeriodDraft;
+}
 
 /** The one-tap period actions of Today and Day Detail. Render `PeriodEndSheet` with `endSheet`. */
 export function usePeriodActions() {
@@ -14,7 +20,7 @@ export function usePeriodActions() {
   const store = useAppStoreApi();
   const navigation = useNavigation();
   const { savePeriods } = usePeriodWrites();
-  const endSheet = usePeriodEndSheet();
+  const endSheet = useSheet<PeriodEndRequest>();
 
   function savePeriod(draft: PeriodDraft, toast: SavedToastOptions): void {
     const error = savePeriods([draft], toast);

@@ -1,5 +1,13 @@
-import { createPeriod } from '../../../test/support/createPeriods';
-import { getCurrentPeriodAction, getDayPeriods } from '.';
+import {
+  createPeriod,
+  createPeriods,
+} from '../../../test/support/createPeriods';
+import {
+  getCurrentPeriodAction,
+  getCycleStatus,
+  getDayPeriods,
+  isPeriodDue,
+} from '.';
 
 test.each([
   [null, '2027-03-01', 'end'],
@@ -18,6 +26,17 @@ test.each([
     ).toBe(expectedType);
   },
 );
+
+test.each([
+  [[], '2027-03-05', true],
+  [[28, 28], '2027-03-18', false],
+  [[28, 28], '2027-03-19', true],
+  [[20, 36], '2027-03-16', true],
+])('isPeriodDue after intervals %j on %s is %s', (lengths, date, expected) => {
+  expect(isPeriodDue(getCycleStatus(createPeriods(lengths), date), date)).toBe(
+    expected,
+  );
+});
 
 describe('around a period from 10 to 14 March', () => {
   const period = createPeriod('2027-03-10');

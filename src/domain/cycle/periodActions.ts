@@ -41,9 +41,16 @@ export function getCurrentPeriodAction<Period extends PeriodDates>(
   };
 }
 
-/** True from 7 days before the predicted start, and whenever there is no prediction. */
-export function isPeriodDue({ daysUntilPeriod }: CycleStatus): boolean {
-  return daysUntilPeriod === null || daysUntilPeriod <= PERIOD_DUE_DAYS;
+/** True from 7 days before the predicted start, within its likely range, and whenever there is no prediction. */
+export function isPeriodDue(
+  { daysUntilPeriod, predictionRange }: CycleStatus,
+  currentDate: LocalDate,
+): boolean {
+  return (
+    daysUntilPeriod === null ||
+    daysUntilPeriod <= PERIOD_DUE_DAYS ||
+    (predictionRange !== null && currentDate >= predictionRange.earliestDate)
+  );
 }
 
 export interface DayPeriods<Period> {

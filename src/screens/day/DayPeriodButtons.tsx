@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
@@ -12,6 +11,7 @@ import type { LocalDate } from '../../domain/date';
 import type { PeriodRecord } from '../../domain/model';
 import { useLocalization } from '../../hooks/useLocalization';
 import { usePeriodActions } from '../../hooks/usePeriodActions';
+import { useSheet } from '../../hooks/useSheet';
 import { useSinglePress } from '../../hooks/useSinglePress';
 import { spacing } from '../../theme';
 
@@ -28,27 +28,18 @@ export function DayPeriodButtons({
   const { t, formatDate } = useLocalization();
   const navigation = useNavigation();
   const actions = usePeriodActions();
-  // The sheet keeps its own copy of the record, so that its text is stable while it slides out.
-  const [periodToMove, setPeriodToMove] = useState<PeriodRecord | null>(null);
-  const [isMoveSheetVisible, setIsMoveSheetVisible] = useState(false);
+  const moveSheet = useSheet<PeriodRecord>();
+  const { subject: periodToMove, answerSheet } = moveSheet;
 
   const pressMainButton = useSinglePress(() => {
     if (containingPeriod) {
       navigation.navigate('PeriodEditor', { periodId: containingPeriod.id });
     } else if (movablePeriod) {
-      setPeriodToMove(movablePeriod);
-      setIsMoveSheetVisible(true);
+      moveSheet.openSheet(movablePeriod);
     } else {
       actions.startPeriod(date);
     }
   });
-
-  function answerMoveSheet(applyAnswer: () => void): void {
-    if (isMoveSheetVisible) {
-      setIsMoveSheetVisible(false);
-      applyAnswer();
-    }
-  }
 
   return (
     <View style={styles.buttons}>
@@ -68,30 +59,30 @@ export function DayPeriodButtons({
       )}
       {periodToMove && (
         <BottomSheet
-          isVisible={isMoveSheetVisible}
+          isVisible={moveSheet.isVisible}
           title={t('periods.moveSheet.title')}
           message={t('periods.moveSheet.message', {
             date: formatDate(periodToMove.startDate, 'dayMonth'),
           })}
-          onClose={() => setIsMoveSheetVisible(false)}
+          onClose={moveSheet.closeSheet}
         >
           <Button
             label={t('periods.moveSheet.move', {
               date: formatDate(date, 'dayMonth'),
             })}
             onPress={() =>
-              answerMoveSheet(() => actions.movePeriodStart(periodToMove, date))
+              answerSheet(() => actions.movePeriodStart(periodToMove, date))
             }
           />
           <Button
             variant="secondary"
             label={t('periods.moveSheet.separate')}
-            onPress={() => answerMoveSheet(() => actions.startPeriod(date))}
+            onPress={() => answerSheet(() => actions.startPeriod(date))}
           />
           <Button
             variant="plain"
             label={t('common.actions.cancel')}
-            onPress={() => setIsMoveSheetVisible(false)}
+            onPress={moveSheet.closeSheet}
           />
         </BottomSheet>
       )}

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import type { CycleInterval } from '../../domain/cycle';
+import { getAveragePeriodLength, type CycleInterval } from '../../domain/cycle';
 import { countDays } from '../../domain/date';
-import { MAX_PERIOD_LENGTH, type PeriodDates } from '../../domain/model';
+import type { PeriodDates } from '../../domain/model';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
 import { radius } from '../../theme';
@@ -20,9 +20,10 @@ export function CycleBar({ period, interval }: CycleBarProps) {
   const currentDate = useAppStore(state => state.currentDate);
   const elapsedDays = countDays({ ...period, endDate: currentDate });
   const cycleDays = Math.max(interval?.length ?? elapsedDays, 1);
-  const periodDays = Math.min(
-    countDays({ ...period, endDate: period.endDate ?? currentDate }),
-    MAX_PERIOD_LENGTH,
+  const periodDays = useAppStore(({ periods }) =>
+    period.endDate === null
+      ? Math.min(cycleDays, getAveragePeriodLength(periods))
+      : countDays({ ...period, endDate: period.endDate }),
   );
   const isLeftOut = interval !== undefined && interval.status !== 'valid';
   const trackStyle = {

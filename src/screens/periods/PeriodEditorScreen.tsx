@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { DateField } from '../../components/DateTimeField';
 import { FormScreen } from '../../components/FormScreen';
-import { InlineError } from '../../components/InlineError';
 import { PeriodEndField } from '../../components/PeriodEndField';
 import { PeriodEndSheet } from '../../components/PeriodEndSheet';
 import { getFieldError } from '../../hooks/usePeriodWrites';
@@ -30,6 +29,7 @@ export function PeriodEditorScreen({ route }: ScreenProps<'PeriodEditor'>) {
       title={t(`periods.actions.${deletion ? 'edit' : 'add'}`)}
       formExit={formExit}
       deletion={deletion}
+      error={getFieldError(error)}
       onSave={form.saveDraft}
     >
       <Card>
@@ -46,7 +46,6 @@ export function PeriodEditorScreen({ route }: ScreenProps<'PeriodEditor'>) {
           error={getFieldError(error, 'endDate')}
           onChange={form.changeEnd}
         />
-        <InlineError message={getFieldError(error)} />
       </Card>
       <PeriodDayStrip period={draft} currentDate={form.currentDate} />
       <PeriodEndSheet sheet={form.endSheet} onSaved={formExit.exitForm} />

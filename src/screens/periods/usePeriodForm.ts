@@ -4,11 +4,12 @@ import { getDefaultEndDate } from '../../domain/cycle';
 import type { LocalDate } from '../../domain/date';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormExit } from '../../hooks/useFormExit';
-import { usePeriodEndSheet } from '../../hooks/usePeriodEndSheet';
+import type { PeriodEndRequest } from '../../hooks/usePeriodActions';
 import {
   usePeriodWrites,
   type PeriodSaveError,
 } from '../../hooks/usePeriodWrites';
+import { useSheet } from '../../hooks/useSheet';
 import type { StackRoutes } from '../../navigation/routes';
 import type { PeriodDraft } from '../../store/slices/periodSlice';
 
@@ -17,7 +18,7 @@ export function usePeriodForm(params: StackRoutes['PeriodEditor']) {
   const periods = useAppStore(state => state.periods);
   const currentDate = useAppStore(state => state.currentDate);
   const writes = usePeriodWrites();
-  const endSheet = usePeriodEndSheet();
+  const endSheet = useSheet<PeriodEndRequest>();
 
   function createDraft(startDate: LocalDate): PeriodDraft {
     return {

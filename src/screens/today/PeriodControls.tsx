@@ -14,6 +14,7 @@ import {
   suggestEndDate,
   type CycleStatus,
 } from '../../domain/cycle';
+import type { LocalDate } from '../../domain/date';
 import type { PeriodRecord } from '../../domain/model';
 import { useAppStore, useAppStoreApi } from '../../hooks/useAppStore';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -32,10 +33,10 @@ const PERIOD_BUTTONS = {
 
 interface ForgottenEndPromptProps {
   period: PeriodRecord;
-  actions: ReturnType<typeof usePeriodActions>;
+  onAccept(period: PeriodRecord, endDate: LocalDate): void;
 }
 
-function ForgottenEndPrompt({ period, actions }: ForgottenEndPromptProps) {
+function ForgottenEndPrompt({ period, onAccept }: ForgottenEndPromptProps) {
   const { t, formatDate } = useLocalization();
   const endDate = useAppStore(state =>
     suggestEndDate(period.startDate, state.periods, state.currentDate),
@@ -45,26 +46,11 @@ function ForgottenEndPrompt({ period, actions }: ForgottenEndPromptProps) {
       message={t('periods.today.stillOpen', {
         date: formatDate(period.startDate, 'dayMonth'),
       })}
-    >
-      <Button
-        shape="pill"
-        label={t('periods.endSheet.endedOn', {
-          date: formatDate(endDate, 'dayMonth'),
-        })}
-        onPress={() => actions.endPeriod(period, endDate)}
-      />
-      <Button
-        shape="pill"
-        variant="outline"
-        label={t('periods.endSheet.pickDay')}
-        onPress={() =>
-          actions.endSheet.openSheet({
-            openPeriod: period,
-            startsWithDateField: true,
-          })
-        }
-      />
-    </CyclePrompt>
+      actionLabel={t('periods.endSheet.endedOn', {
+        date: formatDate(endDate, 'dayMonth'),
+      })}
+      onPress={() => onAccept(period, endDate)}
+    />
   );
 }
 
@@ -95,7 +81,8 @@ export function PeriodControls({ status }: { status: CycleStatus }) {
 
   const currentAction = getCurrentPeriodAction(periods, currentDate);
   const { labelKey, icon } = PERIOD_BUTTONS[currentAction.type];
-  const isProminent = currentAction.type === 'start' && isPeriodDue(status);
+  const isProminent =
+    currentAction.type === 'start' && isPeriodDue(status, currentDate);
   return (
     <>
       <View style={styles.buttons}>
@@ -115,7 +102,10 @@ export function PeriodControls({ status }: { status: CycleStatus }) {
         />
       </View>
       {currentAction.type === 'confirmEnd' ? (
-        <ForgottenEndPrompt period={currentAction.period} actions={actions} />
+        <ForgottenEndPrompt
+          period={currentAction.period}
+          onAccept={actions.endPeriod}
+        />
       ) : (
         <LongCyclePrompt />
       )}

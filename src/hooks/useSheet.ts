@@ -1,0 +1,32 @@
+import { useState } from 'react';
+
+export interface SheetState<Subject> {
+  /** Kept after closing, so that the sheet keeps its content while it slides out. */
+  subject: Subject | null;
+  isVisible: boolean;
+  openSheet(subject: Subject): void;
+  closeSheet(): void;
+  /** Closes the sheet and runs `applyAnswer`. Does nothing while the sheet slides out. */
+  answerSheet(applyAnswer: () => void): void;
+}
+
+/** The state of a bottom sheet that asks about one `Subject`. */
+export function useSheet<Subject>(): SheetState<Subject> {
+  const [subject, setSubject] = useState<Subject | null>(null);
+  const [isVisible, setIsVisible] = useState(false);
+  return {
+    subject,
+    isVisible,
+    openSheet(nextSubject) {
+      setSubject(nextSubject);
+      setIsVisible(true);
+    },
+    closeSheet: () => setIsVisible(false),
+    answerSheet(applyAnswer) {
+      if (isVisible) {
+        setIsVisible(false);
+        applyAnswer();
+      }
+    },
+  };
+}
