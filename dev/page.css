@@ -19,3 +19,8 @@ body {
 * {
   scrollbar-width: none;
 }
+
+/* A React Native view does not shrink by default, and an SVG element does. */
+svg {
+  flex-shrink: 0;
+}
