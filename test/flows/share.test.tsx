@@ -79,15 +79,21 @@ describe('card content', () => {
     expect(await shareCardLines()).toEqual(PHASE_LINES);
   });
 
-  test('holds all 12 symptoms', async () => {
+  test('groups 12 symptoms by severity', async () => {
     const { shareCardLines } = await renderShare({
       diary: {
-        symptomEntries: SYMPTOMS.map(symptom =>
-          createSymptomEntry(symptom, 'mild'),
+        symptomEntries: SYMPTOMS.map((symptom, index) =>
+          createSymptomEntry(symptom, index < 6 ? 'mild' : 'severe'),
         ),
       },
     });
-    expect(await shareCardLines()).toHaveLength(PHASE_LINES.length + 12);
+    expect(await shareCardLines()).toEqual([
+      ...PHASE_LINES,
+      'Severe',
+      'Acne, Insomnia, Anxiety, Nausea, Cravings, Mood swings',
+      'Mild',
+      'Headache, Cramps, Lower back pain, Bloating, Breast tenderness, Fatigue',
+    ]);
   });
 
   test('names a day that is marked free of symptoms', async () => {

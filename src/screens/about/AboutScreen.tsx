@@ -31,7 +31,9 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>) {
     <Screen title={t('settings.about.title')}>
       <View style={styles.hero}>
         <Wordmark variant="hero" />
-        <AppText align="center">{t('settings.about.tagline')}</AppText>
+        <AppText align="center" style={styles.tagline}>
+          {t('settings.about.tagline')}
+        </AppText>
         <AppText variant="footnote" color="textMuted">
           {t('settings.about.version', { version: APP_VERSION })}
         </AppText>
@@ -71,4 +73,5 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>) {
 
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.lg },
+  tagline: { maxWidth: 260 },
 });

@@ -20,23 +20,11 @@ export function BackgroundPhotoScreen() {
     useBackgroundPhotoPicker();
   const hasPhoto = photoUri !== null;
   const footer = (
-    <>
-      <Button
-        label={
-          hasPhoto ? t('settings.photo.change') : t('settings.photo.choose')
-        }
-        isBusy={isPicking}
-        onPress={pickPhoto}
-      />
-      {hasPhoto && (
-        <Button
-          label={t('settings.photo.remove')}
-          variant="danger"
-          disabled={isPicking}
-          onPress={() => updateSettings({ backgroundUri: null })}
-        />
-      )}
-    </>
+    <Button
+      label={hasPhoto ? t('settings.photo.change') : t('settings.photo.choose')}
+      isBusy={isPicking}
+      onPress={pickPhoto}
+    />
   );
   return (
     <Screen title={t('settings.photo.title')} footer={footer}>
@@ -57,6 +45,14 @@ export function BackgroundPhotoScreen() {
       <Card title={hasPhoto ? undefined : t('settings.photo.emptyMessage')}>
         <AppText color="textMuted">{t('settings.photo.explanation')}</AppText>
       </Card>
+      {hasPhoto && (
+        <Button
+          label={t('settings.photo.remove')}
+          variant="danger"
+          disabled={isPicking}
+          onPress={() => updateSettings({ backgroundUri: null })}
+        />
+      )}
     </Screen>
   );
 }

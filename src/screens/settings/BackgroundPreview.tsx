@@ -16,7 +16,7 @@ export function BackgroundPreview({ photoUri }: { photoUri: string | null }) {
       aria-label={t('settings.photo.preview')}
       style={[
         styles.frame,
-        { backgroundColor: colors.accentSoft, borderColor: colors.surface },
+        { backgroundColor: colors.accentSoft, borderColor: colors.border },
       ]}
     >
       {photoUri === null ? (

@@ -25,12 +25,12 @@ export function RemindersAndPrivacySection() {
         }
         onPress={() => navigation.navigate('Reminders')}
       />
+      <AppLockRow />
       <LinkRow
         icon={LayoutGrid}
         label={t('settings.widget')}
         onPress={() => navigation.navigate('Widget')}
       />
-      <AppLockRow />
     </RowGroup>
   );
 }

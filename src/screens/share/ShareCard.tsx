@@ -25,7 +25,7 @@ interface ShareCardProps {
 
 /** An opaque rectangle: messaging apps fill transparent corners with black. */
 export function ShareCard({ content, width, ref }: ShareCardProps) {
-  const { formatDate } = useLocalization();
+  const { t, formatDate } = useLocalization();
   const appTheme = useTheme();
   const zoom = width / CARD_DESIGN_WIDTH;
   const theme = useMemo(
@@ -60,6 +60,11 @@ export function ShareCard({ content, width, ref }: ShareCardProps) {
               (hasDetails ? RING_SIZE : RING_SIZE_WITHOUT_DETAILS) * zoom
             }
           />
+          {content.status.phase === 'ovulation' && (
+            <AppText variant="caption" align="center">
+              {t('cycle.ovulationEstimate')}
+            </AppText>
+          )}
           {hasDetails && <ShareCardDetails content={content} zoom={zoom} />}
         </View>
       </OpaqueSurface>

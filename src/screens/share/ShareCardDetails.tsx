@@ -6,6 +6,7 @@ import { getMoodName } from '../../domain/model';
 import { useTheme } from '../../hooks/useTheme';
 import { radius, spacing } from '../../theme';
 import type { ShareCardContent } from './shareCardContent';
+import { ShareCardSymptoms } from './ShareCardSymptoms';
 
 interface ShareCardDetailsProps {
   content: ShareCardContent;
@@ -18,24 +19,11 @@ export function ShareCardDetails({
 }: ShareCardDetailsProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const chipLabels = isSymptomFree
-    ? [t('share.card.noSymptoms')]
-    : symptoms.map(({ symptom, severity }) =>
-        t(`share.card.symptom.${severity}`, {
-          symptom: t(`common.symptoms.${symptom}`),
-        }),
-      );
   const panelStyle = {
     gap: 10 * zoom,
     padding: spacing.md * zoom,
     borderRadius: radius.tile * zoom,
-    backgroundColor: colors.surface,
-  };
-  const chipStyle = {
-    paddingHorizontal: spacing.sm * zoom,
-    paddingVertical: 3 * zoom,
-    borderRadius: spacing.md * zoom,
-    backgroundColor: colors.accentSoft,
+    backgroundColor: colors.background,
   };
   return (
     <View style={panelStyle}>
@@ -47,16 +35,13 @@ export function ShareCardDetails({
           </AppText>
         </View>
       )}
-      {chipLabels.length > 0 && (
-        <View style={[styles.chips, { gap: 5 * zoom }]}>
-          {chipLabels.map(label => (
-            <View key={label} style={[styles.shrink, chipStyle]}>
-              <AppText variant="caption" weight="medium">
-                {label}
-              </AppText>
-            </View>
-          ))}
-        </View>
+      {symptoms.length > 0 && (
+        <ShareCardSymptoms symptoms={symptoms} zoom={zoom} />
+      )}
+      {isSymptomFree && (
+        <AppText variant="footnote" weight="medium">
+          {t('share.card.noSymptoms')}
+        </AppText>
       )}
     </View>
   );
@@ -64,6 +49,5 @@ export function ShareCardDetails({
 
 const styles = StyleSheet.create({
   mood: { flexDirection: 'row', alignItems: 'center' },
-  chips: { flexDirection: 'row', flexWrap: 'wrap' },
   shrink: { flexShrink: 1 },
 });

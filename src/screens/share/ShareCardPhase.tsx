@@ -9,9 +9,21 @@ import {
   getPhaseText,
 } from '../../i18n/cycleText';
 import type { Localization } from '../../i18n/localization';
+import type { TextVariant } from '../../theme';
 
-/** A longer phase name does not fit inside the ring at the largest text size. */
 const MAX_HERO_TEXT_LENGTH = 4;
+const MAX_TITLE_WORD_LENGTH = 12;
+
+/** Returns the largest variant at which no word of `phaseText` breaks inside the ring. */
+function selectPhaseVariant(phaseText: string): TextVariant {
+  if (phaseText.length <= MAX_HERO_TEXT_LENGTH) {
+    return 'hero';
+  }
+  const hasLongWord = phaseText
+    .split(' ')
+    .some(word => word.length > MAX_TITLE_WORD_LENGTH);
+  return hasLongWord ? 'heading' : 'title';
+}
 
 /** Reasons such as "Needs 3 periods" address the tracker and mean nothing to a recipient. */
 function getSubtitle(status: CycleStatus, localization: Localization): string {
@@ -41,7 +53,7 @@ export function ShareCardPhase({ status, ringSize }: ShareCardPhaseProps) {
     >
       <CycleRing status={status} size={ringSize}>
         <AppText
-          variant={phaseText.length <= MAX_HERO_TEXT_LENGTH ? 'hero' : 'title'}
+          variant={selectPhaseVariant(phaseText)}
           weight="bold"
           align="center"
         >
@@ -51,11 +63,6 @@ export function ShareCardPhase({ status, ringSize }: ShareCardPhaseProps) {
           {getSubtitle(status, localization)}
         </AppText>
       </CycleRing>
-      {status.phase === 'ovulation' && (
-        <AppText variant="caption" align="center">
-          {localization.t('cycle.ovulationEstimate')}
-        </AppText>
-      )}
     </View>
   );
 }

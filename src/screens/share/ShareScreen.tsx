@@ -1,16 +1,14 @@
 import ShareIcon from 'lucide-react-native/icons/share';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
-import { useReadableTextColor } from '../../components/ScreenBackground';
 import { useTheme } from '../../hooks/useTheme';
-import { radius, SCREEN_PADDING, spacing } from '../../theme';
+import { radius, SCREEN_PADDING } from '../../theme';
 import { getCaptureWidth } from './captureWidth';
 import { ShareCard } from './ShareCard';
 import { CARD_DESIGN_WIDTH } from './shareCardTheme';
+import { ShareNotice } from './ShareNotice';
 import { ShareOptions } from './ShareOptions';
 import { useShareCard } from './useShareCard';
 
@@ -18,8 +16,7 @@ const PREVIEW_BORDER_WIDTH = 1;
 
 export function ShareScreen() {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const noticeColor = useReadableTextColor('textMuted');
+  const { colors, hasLargeText } = useTheme();
   const { width, scale } = useWindowDimensions();
   const { records, content, captureRef, isSharing, shareCard } = useShareCard();
   const previewWidth = Math.min(
@@ -29,12 +26,7 @@ export function ShareScreen() {
   const captureWidth = getCaptureWidth(scale);
   const footer = (
     <>
-      <View style={styles.notice}>
-        <ShieldCheck size={16} color={colors[noticeColor]} />
-        <AppText variant="footnote" color={noticeColor} style={styles.shrink}>
-          {t('share.notice')}
-        </AppText>
-      </View>
+      {!hasLargeText && <ShareNotice />}
       <Button
         label={t('share.action')}
         icon={ShareIcon}
@@ -48,6 +40,7 @@ export function ShareScreen() {
       <View style={[styles.preview, { borderColor: colors.border }]}>
         <ShareCard content={content} width={previewWidth} />
       </View>
+      {hasLargeText && <ShareNotice />}
       <ShareOptions records={records} />
       {/* Scaling a capture of the preview would blur it, so a full-size copy is laid out off screen. */}
       <View
@@ -67,13 +60,6 @@ const styles = StyleSheet.create({
     borderWidth: PREVIEW_BORDER_WIDTH,
     borderRadius: radius.card,
   },
-  notice: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
-  },
-  shrink: { flexShrink: 1 },
   // Anchored at the bottom, so that its height never extends the scrollable content.
   offScreen: { position: 'absolute', bottom: 0 },
 });
