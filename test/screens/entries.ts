@@ -1,20 +1,22 @@
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
 import { fillDisk, pressControl } from '../browser/previewPage';
 import type { ScreenState } from '../browser/screenCatalog';
 
 const DIARY = { scenario: 'sixMonths' } as const;
 
-async function logAnger(page, t) {
+async function logAnger(page: Page, t: TFunction) {
   await pressControl(
     page,
     new RegExp(`^${t('common.moods.angry')}\\P{L}.*3`, 'u'),
   );
 }
 
-async function openNewMood(page, t) {
+async function openNewMood(page: Page, t: TFunction) {
   await pressControl(page, t('entries.addMood'));
 }
 
-async function openYesterday(page, t) {
+async function openYesterday(page: Page, t: TFunction) {
   await pressControl(page, new RegExp(t('today.logYesterday')));
 }
 

@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
 import { pressControl } from '../browser/previewPage';
 import type { ScreenState } from '../browser/screenCatalog';
 
@@ -8,11 +10,11 @@ const SUPPORT_PLAN = {
     'Get outside for ten minutes.\nRemember that it eases when my period starts.',
 };
 
-async function openHelp(page, t) {
+async function openHelp(page: Page, t: TFunction) {
   await pressControl(page, t('help.title'));
 }
 
-async function openTreatments(page, t) {
+async function openTreatments(page: Page, t: TFunction) {
   await pressControl(page, t('shell.tabs.Settings'), 'tab');
   await pressControl(page, new RegExp(`^${t('treatments.title')}`));
 }
