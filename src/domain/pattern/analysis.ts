@@ -65,7 +65,11 @@ export function getMaxRating(shownValues: readonly DailyValues[]): number {
   let maxRating = 1;
   for (const { series } of shownValues) {
     for (const item of RATING_ITEMS) {
-      maxRating = Math.max(maxRating, ...series[item].map(value => value ?? 1));
+      for (const rating of series[item]) {
+        if (rating !== null && rating > maxRating) {
+          maxRating = rating;
+        }
+      }
     }
   }
   return maxRating;
