@@ -1,13 +1,18 @@
 import type { CsvRow } from '../csvRows';
 import { detectDateOrder, parseDateCell } from '../dateCell';
 import type { ImportOptions, Meaning, ParsedRecords } from '../types';
-import { createVocabulary } from '../vocabulary';
+import { createVocabulary, normalizeTerm } from '../vocabulary';
 
-const NOTE_COLUMNS = ['note.value', 'pain.note', 'mood.note'];
+const DATE_COLUMN = normalizeTerm('date');
+const BLEEDING_COLUMN = normalizeTerm('bleeding.value');
+const EXCLUDE_COLUMN = normalizeTerm('bleeding.exclude');
+const NOTE_COLUMNS = ['note.value', 'pain.note', 'mood.note'].map(
+  normalizeTerm,
+);
 const NON_FLAG_COLUMNS = [
-  'date',
-  'bleeding.value',
-  'bleeding.exclude',
+  DATE_COLUMN,
+  BLEEDING_COLUMN,
+  EXCLUDE_COLUMN,
   ...NOTE_COLUMNS,
 ];
 
@@ -31,21 +36,19 @@ const getFlagMeaning = createVocabulary({
 
 type DripDay = Map<string, string>;
 
-function listColumnNames({ cells }: CsvRow): string[] {
-  return cells.map(cell => cell.toLowerCase().replace(/[\s_-]/g, '.'));
-}
-
 function isHeader(row: CsvRow): boolean {
-  const columnNames = listColumnNames(row);
-  return columnNames.includes('date') && columnNames.includes('bleeding.value');
+  const columnNames = row.cells.map(normalizeTerm);
+  return (
+    columnNames.includes(DATE_COLUMN) && columnNames.includes(BLEEDING_COLUMN)
+  );
 }
 
 function readBleeding(day: DripDay): Meaning[] {
-  const value = day.get('bleeding.value');
+  const value = day.get(BLEEDING_COLUMN);
   if (!value) {
     return [];
   }
-  if (TRUE_PATTERN.test(day.get('bleeding.exclude') ?? '')) {
+  if (TRUE_PATTERN.test(day.get(EXCLUDE_COLUMN) ?? '')) {
     return ['excludedInSource'];
   }
   const intensity = parseFloat(value);
@@ -75,8 +78,8 @@ export function parseDrip(
   if (!header) {
     return null;
   }
-  const columnNames = listColumnNames(header);
-  const dateIndex = columnNames.indexOf('date');
+  const columnNames = header.cells.map(normalizeTerm);
+  const dateIndex = columnNames.indexOf(DATE_COLUMN);
   const bodyRows = rows.filter(row => row.rowNumber > header.rowNumber);
   const datedRows = bodyRows.filter(row =>
     /\d/.test(row.cells[dateIndex] ?? ''),

@@ -74,15 +74,20 @@ function isMostlyOverlapping(periods: readonly ImportedPeriod[]): boolean {
   return overlapCount * 2 > distinctPeriods.length;
 }
 
-/** Returns null unless `rows` list one period each. */
-export function parseSpreadsheet(
+/** One reversed row is a typing error. Several, and most of them, mean that the end column comes first. */
+function isMostlyReversed(periods: readonly ImportedPeriod[]): boolean {
+  const reversedCount = periods.filter(
+    ({ startDate, endDate }) => endDate !== null && endDate < startDate,
+  ).length;
+  return reversedCount > 1 && reversedCount * 2 > periods.length;
+}
+
+function parseColumns(
   rows: readonly CsvRow[],
+  startIndex: number,
+  endIndex: number,
   options: ImportOptions,
-): ParsedRecords | null {
-  const [startIndex, endIndex = -1] = findDateColumns(rows);
-  if (startIndex === undefined) {
-    return null;
-  }
+) {
   const allRows = rows.map(({ rowNumber, cells }) => ({
     rowNumber,
     startText: cells[startIndex] ?? '',
@@ -96,13 +101,26 @@ export function parseSpreadsheet(
   const order =
     options.dateOrder ??
     detectDateOrder(periodRows.flatMap(row => [row.startText, row.endText]));
-  const periods = periodRows.map(row => parsePeriodRow(row, order));
-  if (isMostlyOverlapping(periods)) {
-    return null;
-  }
   return {
-    source: 'spreadsheet',
-    periods,
+    periods: periodRows.map(row => parsePeriodRow(row, order)),
     unreadableCount: bodyRows.length - periodRows.length,
   };
+}
+
+/** Returns null unless `rows` list one period each. */
+export function parseSpreadsheet(
+  rows: readonly CsvRow[],
+  options: ImportOptions,
+): ParsedRecords | null {
+  const [firstIndex, secondIndex = -1] = findDateColumns(rows);
+  if (firstIndex === undefined) {
+    return null;
+  }
+  const startFirst = parseColumns(rows, firstIndex, secondIndex, options);
+  const records = isMostlyReversed(startFirst.periods)
+    ? parseColumns(rows, secondIndex, firstIndex, options)
+    : startFirst;
+  return isMostlyOverlapping(records.periods)
+    ? null
+    : { source: 'spreadsheet', ...records };
 }
