@@ -52,7 +52,10 @@ describe('export', () => {
 
   test('a dismissed backup hint stays away after a restart', async () => {
     const { press, restartApp } = await startApp({
-      diary: { symptomFreeDays: [{ date: '2027-02-01' }] },
+      diary: {
+        symptomFreeDays: [{ date: '2027-02-01' }],
+        settings: { checkInOfferDismissed: true },
+      },
     });
     expect(screen.getByText('Keep your diary safe')).toBeOnTheScreen();
     await press('Dismiss');

@@ -11,7 +11,7 @@ async function openFromSettings(
   t: TFunction,
   rowLabel: string,
 ): Promise<void> {
-  await pressControl(page, t('shell.tabs.settings'), 'tab');
+  await pressControl(page, t('shell.tabs.Settings'), 'tab');
   await page.getByRole('button', { name: rowLabel }).click();
 }
 

@@ -5,7 +5,7 @@ import type { DateOrder } from './types';
 
 const MAX_CELL_LENGTH = 64;
 const MONTHS_PER_YEAR = 12;
-const MIN_YEAR = 1900;
+const MIN_DATE: LocalDate = '1900-01-01';
 const MAX_GREGORIAN_YEAR = 2400;
 const BUDDHIST_ERA_OFFSET = 543;
 const THAI_ZERO = '๐'.charCodeAt(0);
@@ -77,6 +77,10 @@ export function hasDateShape(text: string): boolean {
   return splitDate(text) !== null;
 }
 
+function isPlausibleDate(date: string): boolean {
+  return isLocalDate(date) && date >= MIN_DATE;
+}
+
 function toGregorianYear(yearText: string): number {
   const year = Number(yearText);
   if (yearText.length === 2) {
@@ -95,7 +99,7 @@ function toLocalDate(fields: DateFields, order: DateOrder): LocalDate | null {
     year,
     ...monthAndDay.map(value => String(value).padStart(2, '0')),
   ].join('-');
-  return year >= MIN_YEAR && isLocalDate(date) ? date : null;
+  return isPlausibleDate(date) ? date : null;
 }
 
 function createInvalidDateError({ text, rowNumber }: DateCell): ImportError {
@@ -147,7 +151,7 @@ export function parseDateCell(cell: DateCell, order: DateOrder): LocalDate {
 /** Takes the day of an ISO date or date-time as written, with no time zone conversion. */
 export function parseIsoDate(text: string, rowNumber: number): LocalDate {
   const date = text.slice(0, 10);
-  if (!isLocalDate(date)) {
+  if (!isPlausibleDate(date)) {
     throw createInvalidDateError({ text, rowNumber });
   }
   return date;
