@@ -1,0 +1,3 @@
+export * from './pageSize';
+export * from './report';
+export * from './reportSpans';

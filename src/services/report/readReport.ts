@@ -1,0 +1,100 @@
+import type { Database } from '../../database/database';
+import { getCycleMarks } from '../../domain/cycle';
+import { addDays } from '../../domain/date';
+import type { TableName } from '../../domain/model';
+import {
+  analyzePatterns,
+  getMaxRating,
+  getOverlapSpan,
+  isWindowComplete,
+  listPeriodWindows,
+  PREMENSTRUAL_SPAN,
+  type PeriodWindow,
+} from '../../domain/pattern';
+import {
+  countLateRatings,
+  listReportNotes,
+  type CycleHistory,
+  type Report,
+  type ReportSection,
+  type ReportSpan,
+} from '../../domain/report';
+import {
+  PATTERN_TABLES,
+  readDailyValues,
+  readWindowValues,
+} from '../readPatterns';
+
+export const REPORT_TABLES: readonly TableName[] = [
+  ...PATTERN_TABLES,
+  'dayNotes',
+  'treatments',
+];
+
+export interface ReportRequest extends CycleHistory {
+  /** Oldest first. Never empty. */
+  spans: readonly ReportSpan[];
+  includesNotes: boolean;
+}
+
+function readSection(
+  database: Database,
+  { periods, options, currentDate, includesNotes }: ReportRequest,
+  span: ReportSpan,
+  window: PeriodWindow | undefined,
+): ReportSection {
+  // With the premenstrual week in the grid, a reader can check both means against it.
+  const gridRange = window
+    ? {
+        startDate: addDays(
+          window.range.startDate,
+          PREMENSTRUAL_SPAN.startIndex,
+        ),
+        endDate: span.range.endDate,
+      }
+    : span.range;
+  const marks = getCycleMarks(periods, gridRange, currentDate, options);
+  const ratings = database.checkInRatings.listInRange(gridRange);
+  return {
+    ...span,
+    dailyValues: readDailyValues(database, gridRange),
+    periodDays: [...marks.values()].map(({ isFilled }) => isFilled),
+    ratingCount: ratings.length,
+    lateRatingCount: countLateRatings(ratings),
+    notes: includesNotes
+      ? listReportNotes(
+          database.dayNotes.listInRange(span.range),
+          database.moodEntries.listInRange(span.range),
+        )
+      : [],
+  };
+}
+
+export function readReport(database: Database, request: ReportRequest): Report {
+  const { periods, options, currentDate, spans, includesNotes } = request;
+  const allWindows = listPeriodWindows(periods, options);
+  const spanWindows = spans.map(({ range }) =>
+    allWindows.find(({ period }) => period.startDate === range.startDate),
+  );
+  const sections = spans.map((span, index) =>
+    readSection(database, request, span, spanWindows[index]),
+  );
+  const completeWindows = spanWindows
+    .filter(window => window !== undefined)
+    .filter(window => isWindowComplete(window, currentDate));
+  const shownValues = sections.map(({ dailyValues }) => dailyValues);
+  return {
+    createdDate: currentDate,
+    sections,
+    patterns: analyzePatterns(
+      readWindowValues(database, completeWindows),
+      getMaxRating(shownValues),
+    ),
+    treatments: database.treatments
+      .listAll()
+      .filter(treatment =>
+        shownValues.some(({ range }) => getOverlapSpan(range, treatment)),
+      ),
+    includesNotes,
+  };
+}
