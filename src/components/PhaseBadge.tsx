@@ -8,11 +8,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Phase } from '../domain/model';
 import { useTheme } from '../hooks/useTheme';
-import { blendColors, radius, spacing, type Colors } from '../theme';
+import {
+  blendColors,
+  getPhaseTextColor,
+  radius,
+  spacing,
+  type Colors,
+} from '../theme';
 import { AppText } from './AppText';
 import type { Icon } from './icon';
 
-export const PHASE_ICONS: Record<Phase, Icon> = {
+const PHASE_ICONS: Record<Phase, Icon> = {
   menstrual: Droplet,
   follicular: Sprout,
   ovulation: Sun,
@@ -21,17 +27,19 @@ export const PHASE_ICONS: Record<Phase, Icon> = {
   unknown: CircleDashed,
 };
 
-function getBadgeColors(colors: Colors, phase: Phase) {
+function getBadgeFill(colors: Colors, phase: Phase): string {
   if (phase === 'unknown') {
-    return { fill: colors.surfaceMuted, text: colors.textMuted };
+    return colors.surfaceMuted;
   }
-  if (phase === 'pms') {
-    return { fill: colors.pmsTint, text: colors.pms };
-  }
+  return phase === 'pms'
+    ? colors.pmsTint
+    : blendColors(colors[phase], colors.surface, 0.18);
+}
+
+export function getBadgeColors(colors: Colors, phase: Phase) {
   return {
-    fill: blendColors(colors[phase], colors.surface, 0.18),
-    // The pure phase colors are under 4.5:1 as text.
-    text: blendColors(colors[phase], colors.text, 0.45),
+    fill: getBadgeFill(colors, phase),
+    text: getPhaseTextColor(colors, phase),
   };
 }
 

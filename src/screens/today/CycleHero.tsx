@@ -16,7 +16,7 @@ import { SCREEN_PADDING, spacing } from '../../theme';
 const RING_HEIGHT_RATIO = 0.26;
 const MIN_RING_SIZE = 180;
 const MAX_RING_SIZE = 280;
-/** Below this size, or with large text, the details move from the center to below the ring. */
+/** Below this size, times the font scale, the details move from the center to below the ring. */
 const FULL_CENTER_RING_SIZE = 200;
 
 interface StatusProps {
@@ -25,11 +25,13 @@ interface StatusProps {
 
 function useRingSize(): number {
   const { width, height } = useWindowDimensions();
-  const { hasLargeText } = useTheme();
-  const preferredSize = hasLargeText
-    ? MAX_RING_SIZE
-    : Math.max(Math.round(height * RING_HEIGHT_RATIO), MIN_RING_SIZE);
-  return Math.min(preferredSize, MAX_RING_SIZE, width - 2 * SCREEN_PADDING);
+  const { fontScale } = useTheme();
+  const baseSize = Math.max(height * RING_HEIGHT_RATIO, MIN_RING_SIZE);
+  return Math.min(
+    Math.round(baseSize * Math.max(fontScale, 1)),
+    MAX_RING_SIZE,
+    width - 2 * SCREEN_PADDING,
+  );
 }
 
 function PeriodDrops({ periodCount }: { periodCount: number }) {
@@ -48,7 +50,7 @@ function PeriodDrops({ periodCount }: { periodCount: number }) {
   );
 }
 
-function Headline({ status }: StatusProps) {
+function Headline({ status, isCompact }: StatusProps & { isCompact: boolean }) {
   const localization = useLocalization();
   const { headline, caption, sentence } = getCountdownText(
     status,
@@ -58,7 +60,7 @@ function Headline({ status }: StatusProps) {
     return (
       <View>
         <AppText
-          variant="hero"
+          variant={isCompact ? 'display' : 'hero'}
           align="center"
           numberOfLines={1}
           adjustsFontSizeToFit
@@ -119,8 +121,8 @@ function Details({ status }: StatusProps) {
 /** The ring, with the phase, the countdown and the cycle day. */
 export function CycleHero({ status }: StatusProps) {
   const size = useRingSize();
-  const { hasLargeText } = useTheme();
-  const hasFullCenter = size >= FULL_CENTER_RING_SIZE && !hasLargeText;
+  const { hasLargeText, fontScale } = useTheme();
+  const isCompact = size < FULL_CENTER_RING_SIZE * fontScale;
   const badge = status.phase !== 'unknown' && (
     <PhaseBadge phase={status.phase} />
   );
@@ -129,15 +131,15 @@ export function CycleHero({ status }: StatusProps) {
       <CycleRing status={status} size={size}>
         <View style={styles.center}>
           {!hasLargeText && badge}
-          <Headline status={status} />
+          <Headline status={status} isCompact={isCompact} />
           {status.noPredictionReason === 'tooFewPeriods' && (
             <PeriodDrops periodCount={status.periodCount} />
           )}
-          {hasFullCenter && <Details status={status} />}
+          {!isCompact && <Details status={status} />}
         </View>
       </CycleRing>
       {hasLargeText && badge}
-      {!hasFullCenter && <Details status={status} />}
+      {isCompact && <Details status={status} />}
     </>
   );
 }
