@@ -1,10 +1,13 @@
 import { getMoodTint } from '../components/MoodIcon';
-import { MOOD_KINDS, MOOD_NAMES, THEME_COLORS } from '../domain/model';
+import { getBadgeColors } from '../components/PhaseBadge';
+import { MOOD_KINDS, MOOD_NAMES, PHASES, THEME_COLORS } from '../domain/model';
 import { getCardGradientColors } from '../screens/share/shareCardTheme';
 import { blendColors, getColors } from './colors';
 import { getTextColorOverPhoto, PHOTO_SCRIM_OPACITY } from './photoScrim';
 
 const MIN_TEXT_CONTRAST = 4.5;
+/** The accent's opacity at the center of `CycleRing`. */
+const RING_GLOW_OPACITY = 0.17;
 
 /** Each text token, and the tokens that it may stand on. */
 const BACKGROUNDS_BY_TEXT_COLOR = {
@@ -96,14 +99,23 @@ describe.each(
     );
   });
 
-  test.each(['#000000', '#ffffff'])(
-    'text is readable over a photo of %s',
-    photoColor => {
-      const background = blendColors(
-        colors.background,
-        photoColor,
-        PHOTO_SCRIM_OPACITY[colorScheme],
-      );
+  test('every phase badge is readable', () => {
+    expectReadable(
+      [...PHASES, 'unknown'].map(phase => {
+        const { text, fill } = getBadgeColors(colors, phase);
+        return [phase, text, fill];
+      }),
+    );
+  });
+
+  describe.each(['#000000', '#ffffff'])('over a photo of %s', photoColor => {
+    const background = blendColors(
+      colors.background,
+      photoColor,
+      PHOTO_SCRIM_OPACITY[colorScheme],
+    );
+
+    test('text outside cards is readable', () => {
       expectReadable(
         ['text', 'textMuted', 'accentStrong', 'danger'].map(name => [
           name,
@@ -111,6 +123,16 @@ describe.each(
           background,
         ]),
       );
-    },
-  );
+    });
+
+    test('text is readable in the glow of the cycle ring', () => {
+      expectReadable([
+        [
+          'text',
+          colors.text,
+          blendColors(colors.accent, background, RING_GLOW_OPACITY),
+        ],
+      ]);
+    });
+  });
 });
