@@ -1,19 +1,16 @@
+import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { dependencies } from '../../package.json';
-import {
-  KOTLIN_DIRECTORY,
-  readText,
-  resolvePath,
-  runCommand,
-} from './projectFiles';
+import { KOTLIN_DIRECTORY, readText, resolvePath } from './projectFiles';
 
 function runReactNative(...parameters: string[]): string {
-  return runCommand(process.execPath, [
-    require.resolve('react-native/cli.js'),
-    ...parameters,
-  ]);
+  return execFileSync(
+    process.execPath,
+    [require.resolve('react-native/cli.js'), ...parameters],
+    { cwd: resolvePath('.'), encoding: 'utf8', stdio: 'pipe' },
+  );
 }
 
 describe('autolinking', () => {

@@ -1,5 +1,4 @@
-import { execFileSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { DOMParser, onWarningStopParsing, type Element } from '@xmldom/xmldom';
 import { PROJECT_DIRECTORY } from '../../scripts/nativeAssets/generatedFiles';
@@ -15,25 +14,21 @@ export function readText(path: string): string {
   return readFileSync(resolvePath(path), 'utf8');
 }
 
-export function runCommand(command: string, parameters: string[]): string {
-  return execFileSync(command, parameters, {
-    cwd: PROJECT_DIRECTORY,
-    encoding: 'utf8',
-    stdio: 'pipe',
-  });
+/** What a local build leaves in android/ and ios/. */
+const BUILD_OUTPUT_PATTERN = /^(\..*|build|Pods|DerivedData|xcuserdata)$/;
+
+function listFiles(directory: string): string[] {
+  return readdirSync(resolvePath(directory), { withFileTypes: true })
+    .filter(entry => !BUILD_OUTPUT_PATTERN.test(entry.name))
+    .flatMap(entry => {
+      const path = `${directory}/${entry.name}`;
+      return entry.isDirectory() ? listFiles(path) : [path];
+    });
 }
 
-/** Lists the files of android/ and ios/ that match `pattern`, without build output and Pods. */
 export function listNativeFiles(pattern: RegExp): string[] {
-  return runCommand('git', [
-    'ls-files',
-    '--cached',
-    '--others',
-    '--exclude-standard',
-    'android',
-    'ios',
-  ])
-    .split('\n')
+  return ['android', 'ios']
+    .flatMap(listFiles)
     .filter(path => pattern.test(path));
 }
 

@@ -1,6 +1,7 @@
 <?xml version="1.0" encoding="utf-8"?>
 <!-- Shown in the widget picker, and until the JavaScript task has drawn the widget. -->
 <LinearLayout xmlns:android="http://schemas.android.com/apk/res/android"
+    xmlns:tools="http://schemas.android.com/tools"
     android:layout_width="match_parent"
     android:layout_height="match_parent"
     android:background="@drawable/widget_background"
@@ -13,7 +14,8 @@
         android:layout_height="36dp"
         android:importantForAccessibility="no"
         android:src="@drawable/ic_notification"
-        android:tint="@color/accent" />
+        android:tint="@color/accent_strong"
+        tools:ignore="UseAppTint" />
 
     <TextView
         android:layout_width="wrap_content"
