@@ -10,6 +10,7 @@ import { useTheme } from '../hooks/useTheme';
 import type { DateTimePickerProps } from '../platform/dateTimePicker';
 import { spacing } from '../theme';
 import { AppText } from './AppText';
+import { Button } from './Button';
 import { Field, useInputStyle, type FieldProps } from './Field';
 import { Touchable } from './Touchable';
 
@@ -32,7 +33,7 @@ function PickerField({
 }: PickerFieldProps) {
   const { t } = useTranslation();
   const { DateTimePicker } = useAdapters();
-  const { localeTag, uses24HourClock } = useLocalization();
+  const { localeTag, uses24HourClock, formatDate } = useLocalization();
   const { colors, colorScheme } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   const inputStyle = useInputStyle(Boolean(error), isOpen);
@@ -65,6 +66,19 @@ function PickerField({
           colorScheme={colorScheme}
           accentColor={colors.accentStrong}
           onClose={() => setIsOpen(false)}
+        />
+      )}
+      {/* The inline picker of iOS reports no tap on the day that it opened at. */}
+      {isOpen && isEmpty && (
+        <Button
+          variant="soft"
+          label={t('common.useDate', {
+            date: formatDate(pickerOptions.value, 'dayMonth'),
+          })}
+          onPress={() => {
+            setIsOpen(false);
+            pickerOptions.onChange(pickerOptions.value);
+          }}
         />
       )}
     </Field>

@@ -1,10 +1,24 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 import { PICKER_TEST_ID } from '../../dev/fakes/FakeDateTimePicker';
 import { FakePager } from '../../dev/fakes/FakePager';
 
 /** Runs pending promises and the timers that are due within `milliseconds`. The fake clock does not move. */
 export async function advanceTimers(milliseconds = 0): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));
+}
+
+/** Presses the control with that accessible name, and lets its promises settle. */
+export async function pressControl(
+  name: string | RegExp,
+  role: Parameters<typeof screen.getByRole>[0] = 'button',
+): Promise<void> {
+  await userEvent.press(screen.getByRole(role, { name }));
+  await advanceTimers();
 }
 
 /**
