@@ -1,9 +1,5 @@
-import { DEFAULT_CYCLE_OPTIONS, type CycleOptions } from './cycleOptions';
 import { sortPeriods, type CyclePeriod } from './periodSearch';
-import {
-  listRecentCycleLengths,
-  listRecentPeriodLengths,
-} from './recentLengths';
+import { listRecentPeriodLengths } from './recentLengths';
 
 export const DEFAULT_PERIOD_LENGTH = 5;
 export const REQUIRED_PERIOD_COUNT = 3;
@@ -27,16 +23,6 @@ export function averagePeriodLengths(periodLengths: readonly number[]): number {
   return periodLengths.length === 0
     ? DEFAULT_PERIOD_LENGTH
     : getRoundedMean(periodLengths);
-}
-
-/** The rounded mean of the last 6 valid intervals, or null with fewer than 2. */
-export function getAverageCycleLength(
-  periods: readonly CyclePeriod[],
-  options: CycleOptions = DEFAULT_CYCLE_OPTIONS,
-): number | null {
-  return averageCycleLengths(
-    listRecentCycleLengths(sortPeriods(periods), periods.length - 1, options),
-  );
 }
 
 /** The rounded mean of the last 6 closed periods, or 5 with none. */

@@ -4,7 +4,6 @@ import {
 } from '../../../test/support/createPeriods';
 import {
   DEFAULT_CYCLE_OPTIONS,
-  getAverageCycleLength,
   getAveragePeriodLength,
   getCycleStatus,
   getPredictionRange,
@@ -146,7 +145,9 @@ describe('averages', () => {
     [[14, 30, 61, 30], 30],
     [[50, 26, 26, 26, 90, 26, 26, 26], 26],
   ])('the cycle length of intervals %j is %s', (lengths, expectedLength) => {
-    expect(getAverageCycleLength(createPeriods(lengths))).toBe(expectedLength);
+    expect(
+      getCycleStatus(createPeriods(lengths), '2027-03-21').avgCycleLength,
+    ).toBe(expectedLength);
   });
 
   test('the period length is 5 without a closed period', () => {

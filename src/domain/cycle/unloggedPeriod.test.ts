@@ -1,9 +1,5 @@
 import { createPeriods } from '../../../test/support/createPeriods';
-import {
-  DEFAULT_CYCLE_OPTIONS,
-  findLongInterval,
-  getAverageCycleLength,
-} from '.';
+import { DEFAULT_CYCLE_OPTIONS, findLongInterval, getCycleStatus } from '.';
 
 describe('six intervals of 28 days and then one of 56', () => {
   const periods = createPeriods([28, 28, 28, 28, 28, 28, 56]);
@@ -18,11 +14,16 @@ describe('six intervals of 28 days and then one of 56', () => {
   });
 
   test('average 33 days while the long one is kept', () => {
-    expect(getAverageCycleLength(reviewLongInterval('kept'))).toBe(33);
+    expect(
+      getCycleStatus(reviewLongInterval('kept'), '2027-03-21').avgCycleLength,
+    ).toBe(33);
   });
 
   test('average 28 days once the long one is excluded', () => {
-    expect(getAverageCycleLength(reviewLongInterval('excluded'))).toBe(28);
+    expect(
+      getCycleStatus(reviewLongInterval('excluded'), '2027-03-21')
+        .avgCycleLength,
+    ).toBe(28);
   });
 
   test.each(['kept', 'excluded'])('raise no question once it is %s', review => {
