@@ -6,12 +6,9 @@ import { getDayOfMonth, type LocalDate } from '../../domain/date';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useTheme } from '../../hooks/useTheme';
 import { describeDay } from './describeDay';
-import {
-  DAY_TILE_RADIUS,
-  DAY_TILE_SIZE,
-  MAX_DAY_FONT_SCALE,
-} from './gridMetrics';
+import { DAY_TILE_RADIUS, DAY_TILE_SIZE } from './gridMetrics';
 import { AngerDot, HappinessRing, Hatching, SymptomDash } from './marks';
+import { useGridTextStyle } from './useGridTextStyle';
 import type { CalendarDay } from './useMonthDays';
 
 interface DayCellProps extends CalendarDay {
@@ -20,12 +17,8 @@ interface DayCellProps extends CalendarDay {
 
 export const DayCell = memo(({ onPress, ...day }: DayCellProps) => {
   const localization = useLocalization();
-  const { colors, fontScale, getTextStyle } = useTheme();
-  const { fontSize } = getTextStyle('body');
-  const numberStyle = {
-    fontSize: fontSize * Math.min(1, MAX_DAY_FONT_SCALE / fontScale),
-    lineHeight: undefined,
-  };
+  const { colors } = useTheme();
+  const numberStyle = useGridTextStyle('body', day.isToday ? 'bold' : 'medium');
 
   return (
     <Touchable
@@ -44,7 +37,6 @@ export const DayCell = memo(({ onPress, ...day }: DayCellProps) => {
       >
         {day.isHatched && <Hatching size={DAY_TILE_SIZE} />}
         <AppText
-          weight={day.isToday ? 'bold' : 'medium'}
           color={day.isFilled ? 'textOnMenstrual' : 'text'}
           style={numberStyle}
         >

@@ -8,9 +8,7 @@ import type { LocalDate } from '../../domain/date';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useLocalization } from '../../hooks/useLocalization';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
-
-/** The button under the title extends over it, so that it is large enough and the header keeps its height. */
-const TITLE_OVERLAP = 24;
+import { useGridTextStyle } from './useGridTextStyle';
 
 interface MonthHeaderProps {
   month: LocalDate;
@@ -30,6 +28,15 @@ export function MonthHeader({
 }: MonthHeaderProps) {
   const { t, formatDate } = useLocalization();
   const { accessibility } = useAdapters();
+  const titleStyle = useGridTextStyle('heading');
+  const buttonTextStyle = useGridTextStyle('footnote', 'semibold');
+  // Both lines are always reserved, so that the grid stays in place when the button appears.
+  const minHeight = Math.max(
+    MIN_TOUCH_SIZE,
+    titleStyle.lineHeight + buttonTextStyle.lineHeight,
+  );
+  // The button extends over the title, which makes it a full touch target.
+  const titleOverlap = minHeight - buttonTextStyle.lineHeight;
 
   function showMonth(targetMonth = month) {
     onSelect(targetMonth);
@@ -44,18 +51,17 @@ export function MonthHeader({
         disabled={!previousMonth}
         onPress={() => showMonth(previousMonth)}
       />
-      <View style={styles.titles}>
-        <AppText role="heading" variant="heading" align="center">
+      <View style={[styles.titles, { minHeight }]}>
+        <AppText role="heading" align="center" style={titleStyle}>
           {formatDate(month, 'monthYear')}
         </AppText>
         {month !== currentMonth && (
           <Touchable
             onPress={() => showMonth(currentMonth)}
-            style={styles.todayButton}
+            style={{ marginTop: -titleOverlap, paddingTop: titleOverlap }}
           >
             <AppText
-              variant="footnote"
-              weight="semibold"
+              style={buttonTextStyle}
               color="accentStrong"
               align="center"
             >
@@ -81,10 +87,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: 14,
   },
-  titles: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  todayButton: {
-    minHeight: MIN_TOUCH_SIZE,
-    marginTop: -TITLE_OVERLAP,
-    paddingTop: TITLE_OVERLAP,
-  },
+  titles: { flex: 1, justifyContent: 'center' },
 });

@@ -12,6 +12,3 @@ export const MAX_WEEK_HEIGHT = 66;
 /** The same for every month, so that nothing below the grid moves while paging. */
 export const GRID_HEIGHT =
   MAX_WEEKS_PER_MONTH * (MIN_WEEK_HEIGHT + WEEK_GAP) - WEEK_GAP;
-
-/** Two digits of a larger size do not fit a seventh of a small screen. */
-export const MAX_DAY_FONT_SCALE = 1.4;
