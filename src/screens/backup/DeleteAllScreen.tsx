@@ -9,11 +9,13 @@ import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import { toSearchText } from '../../domain/text';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useTheme } from '../../hooks/useTheme';
 import type { ScreenProps } from '../../navigation/routes';
 import { useDeleteAll } from './useDeleteAll';
 
 export function DeleteAllScreen({ navigation }: ScreenProps<'DeleteAll'>) {
   const { t } = useTranslation();
+  const { hasLargeText } = useTheme();
   const deleteAll = useDeleteAll();
   const hasExportedToday = useAppStore(
     state => state.settings.lastExportDate === state.currentDate,
@@ -22,28 +24,31 @@ export function DeleteAllScreen({ navigation }: ScreenProps<'DeleteAll'>) {
   const word = t('backup.deleteAll.word');
   const isConfirmed = toSearchText(typedText.trim()) === toSearchText(word);
 
+  // With large text, it would not fit in the footer above the keyboard.
+  const confirmation = (
+    <>
+      <TextField
+        label={t('backup.deleteAll.fieldLabel', { word })}
+        value={typedText}
+        onChangeText={setTypedText}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+      <Button
+        variant="danger"
+
+        label={t('backup.deleteAll.confirm')}
+        disabled={!isConfirmed}
+        onPress={deleteAll}
+      />
+    </>
+  );
+
   return (
     <Screen
       title={t('backup.deleteAll.title')}
-      footer={
-        <>
-          <TextField
-            label={t('backup.deleteAll.fieldLabel', { word })}
-            value={typedText}
-            onChangeText={setTypedText}
-            autoCapitalize="characters"
-            autoCorrect={false}
-            returnKeyType="done"
-          />
-          <Button
-            variant="danger"
-            icon={Trash}
-            label={t('backup.deleteAll.confirm')}
-            disabled={!isConfirmed}
-            onPress={deleteAll}
-          />
-        </>
-      }
+      footer={!hasLargeText && confirmation}
     >
       <EmptyState
         icon={Trash}
@@ -65,6 +70,7 @@ export function DeleteAllScreen({ navigation }: ScreenProps<'DeleteAll'>) {
           onPress={() => navigation.navigate('Export')}
         />
       </Banner>
+      {hasLargeText && confirmation}
     </Screen>
   );
 }

@@ -6,9 +6,8 @@ import {
 } from '../../domain/backup/diaryRecords';
 import { planMerge } from '../../domain/backup/planMerge';
 import { DEFAULT_IMPORT_SEVERITY } from '../../domain/import';
-import { TABLE_NAMES, type Severity } from '../../domain/model';
+import type { Severity } from '../../domain/model';
 import { useAppStoreApi } from '../../hooks/useAppStore';
-import { useDiaryQuery } from '../../hooks/useDiaryQuery';
 import type { LoadedFile } from '../../services/backup/loadImport';
 import { yieldToUi } from '../../services/backup/yieldToUi';
 
@@ -40,7 +39,8 @@ export function useImportPreview(
   onImported: (outcome: ImportOutcome) => void,
 ) {
   const store = useAppStoreApi();
-  const diary = useDiaryQuery(TABLE_NAMES, readDiary);
+  // Read once, for the preview alone: the write plans again inside its transaction.
+  const [diary] = useState(() => readDiary(store.getState().database));
   const isBackup = file.source === 'backup';
   // With nothing to merge into, a backup also brings its settings.
   const canChooseMode = isBackup && hasRecords(diary);

@@ -21,7 +21,6 @@ export function RecoveryPreview({
   const { t } = useTranslation();
   return (
     <ScreenFrame
-      header={<FileSummary file={backup} fileName={fileName} />}
       footer={
         <>
           <InlineError message={recovery.errorMessage} />
@@ -39,6 +38,7 @@ export function RecoveryPreview({
         </>
       }
     >
+      <FileSummary file={backup} fileName={fileName} />
       <RecordCountList
         includesSettings
         title={t('backup.preview.restoredTitle')}
