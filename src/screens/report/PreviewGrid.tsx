@@ -1,4 +1,5 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { useTheme } from '../../hooks/useTheme';
 import { getCellColors } from '../../services/report/cellColors';
@@ -31,25 +32,39 @@ export function PreviewCell({ cell }: { cell: GridCell }) {
   );
 }
 
-function PreviewRow({ row }: { row: GridRow }) {
-  const { colors, fontScale } = useTheme();
+function PreviewRow({
+  row,
+  scrollX,
+}: {
+  row: GridRow;
+  scrollX: Animated.Value;
+}) {
+  const { colors, fontScale, hasLargeText } = useTheme();
+  // Labels stay in view while the days scroll, unless large text would make them cover the days.
+  const labelStyle = !hasLargeText && [
+    styles.pinned,
+    { backgroundColor: colors.surface, transform: [{ translateX: scrollX }] },
+  ];
   const { kind, label, cells, results } = row;
   if (kind === 'title') {
     return (
-      <AppText variant="caption" weight="bold" style={styles.title}>
-        {label}
-      </AppText>
+      <Animated.View style={[labelStyle, styles.title]}>
+        <AppText variant="caption" weight="bold">
+          {label}
+        </AppText>
+      </Animated.View>
     );
   }
   return (
     <View accessible style={styles.row}>
-      <AppText
-        variant="caption"
-        color={kind === 'axis' ? 'textMuted' : 'text'}
-        style={{ width: LABEL_WIDTH * fontScale }}
-      >
-        {label}
-      </AppText>
+      <Animated.View style={[labelStyle, { width: LABEL_WIDTH * fontScale }]}>
+        <AppText
+          variant="caption"
+          color={kind === 'axis' ? 'textMuted' : 'text'}
+        >
+          {label}
+        </AppText>
+      </Animated.View>
       {cells.map((cell, dayIndex) =>
         kind === 'marks' ? (
           <View
@@ -80,6 +95,7 @@ function PreviewRow({ row }: { row: GridRow }) {
 
 export function PreviewGrid({ grid }: { grid: GridBlock }) {
   const { colors, fontScale } = useTheme();
+  const [scrollX] = useState(() => new Animated.Value(0));
   const bands = grid.bands.map(({ label, dayCount }) => ({
     label,
     width: dayCount * DAY_WIDTH,
@@ -91,7 +107,15 @@ export function PreviewGrid({ grid }: { grid: GridBlock }) {
     });
   }
   return (
-    <ScrollView horizontal persistentScrollbar>
+    <Animated.ScrollView
+      horizontal
+      persistentScrollbar
+      scrollEventThrottle={16}
+      onScroll={Animated.event(
+        [{ nativeEvent: { contentOffset: { x: scrollX } } }],
+        { useNativeDriver: true },
+      )}
+    >
       <View style={styles.rows}>
         <View style={[styles.row, { marginLeft: LABEL_WIDTH * fontScale }]}>
           {bands.map(({ label, width }, index) => (
@@ -110,17 +134,18 @@ export function PreviewGrid({ grid }: { grid: GridBlock }) {
           ))}
         </View>
         {grid.rows.map((row, index) => (
-          <PreviewRow key={index} row={row} />
+          <PreviewRow key={index} row={row} scrollX={scrollX} />
         ))}
       </View>
-    </ScrollView>
+    </Animated.ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   rows: { gap: 1, paddingBottom: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center' },
-  title: { marginTop: spacing.sm },
+  pinned: { zIndex: 1, alignSelf: 'stretch', justifyContent: 'center' },
+  title: { alignSelf: 'flex-start', marginTop: spacing.sm },
   cell: { paddingVertical: 2 },
   mark: { height: spacing.sm },
   band: { borderBottomWidth: 1 },

@@ -1,7 +1,6 @@
 import { getDayOfMonth, listDates } from '../../domain/date';
 import {
   getOverlapSpan,
-  isElevated,
   isRatingItem,
   listLoggedDays,
   PERIOD_START_INDEX,
@@ -10,6 +9,7 @@ import {
   type CycleResult,
   type DaySpan,
   type PatternItem,
+  type WindowClassification,
 } from '../../domain/pattern';
 import {
   countLeadingDays,
@@ -25,7 +25,12 @@ import { formatMean, formatRange, toIntensity } from './reportText';
 /** The premenstrual week and a 35-day cycle. More columns would be illegible on paper. */
 const MAX_GRID_DAY_COUNT = 42;
 
-export const ELEVATED_MARK = '▲';
+export const RESULT_MARKS: Record<WindowClassification, string> = {
+  elevatedCleared: '▲',
+  elevatedPersistent: '△',
+  notElevated: '',
+  insufficientData: '?',
+};
 export const UNKNOWN_CELL: GridCell = { text: '·', intensity: null };
 
 export function findCycleResult(
@@ -73,7 +78,7 @@ function createValueRow(
       ? [
           formatMean(localization, result.premenstrual.mean),
           formatMean(localization, result.postmenstrual.mean),
-          isElevated(result.classification) ? ELEVATED_MARK : '',
+          RESULT_MARKS[result.classification],
         ]
       : [],
   };

@@ -23,13 +23,14 @@ export function createReportStyles(
   const fonts = [LATIN_FONTS, scriptFonts, 'sans-serif'].filter(Boolean);
   // Thai stacks marks above and below the line, and CJK glyphs fill the em square.
   const lineHeight = scriptFonts ? 1.55 : 1.35;
+  const gridLineHeight = scriptFonts ? 1.45 : 1.2;
   return `
 @page { size: ${width}pt ${height}pt; margin: 28pt; }
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
-body { color: ${text}; font: 9pt/${lineHeight} ${fonts.join(', ')}; overflow-wrap: break-word; }
+body { padding: 0 1pt; color: ${text}; font: 9pt/${lineHeight} ${fonts.join(', ')}; overflow-wrap: break-word; }
 :lang(ko) { word-break: keep-all; }
-section { margin-bottom: 18pt; page-break-inside: avoid; }
+section { margin-bottom: 14pt; page-break-inside: avoid; }
 section.summary { margin: 0; page-break-inside: auto; page-break-after: always; }
 header { display: flex; flex-wrap: wrap; align-items: baseline; justify-content: space-between; column-gap: 12pt; padding-bottom: 3pt; margin-bottom: 5pt; border-bottom: 1.2pt solid; page-break-after: avoid; }
 h1 { font-size: 12pt; }
@@ -65,7 +66,7 @@ tr { page-break-inside: avoid; }
 .bars i { flex: 1; margin-left: 0.7pt; background: ${textMuted}; opacity: 0.45; }
 .bars i.premenstrual { background: ${text}; opacity: 1; }
 
-.grid { margin-bottom: 4pt; font-size: 7pt; page-break-inside: avoid; }
+.grid { margin-bottom: 4pt; font-size: 7pt; line-height: ${gridLineHeight}; page-break-inside: avoid; }
 .grid col.label { width: 20%; }
 .grid col.result { width: 5.5%; }
 .grid col.result:last-child { width: 2%; }
@@ -73,14 +74,14 @@ tr { page-break-inside: avoid; }
 .grid .values td.day { border: 0.5pt solid ${PAPER_COLORS.surface}; }
 .grid .title th { padding-top: 3pt; font-weight: 700; }
 .grid .axis { color: ${textMuted}; }
-.grid .axis td { font-size: 6pt; }
+.grid .axis td { padding-top: 1pt; font-size: 6pt; }
 .grid .axis td.day { letter-spacing: -0.3pt; }
 .grid .axis td:not(.day) { white-space: normal; }
 .grid .marks i { display: block; height: 4.5pt; background: ${text}; }
 .grid .bands td { font-weight: 700; white-space: normal; vertical-align: bottom; }
 .grid .bands td:not(:empty) { border-bottom: 1pt solid; }
-.legend { font-size: 7.5pt; color: ${textMuted}; page-break-before: avoid; }
-.legend span { display: inline-block; margin-right: 10pt; }
+.legend { font-size: 7pt; color: ${textMuted}; page-break-before: avoid; }
+.legend span { display: inline-block; margin-right: 7pt; }
 .legend b { display: inline-block; width: 11pt; margin-right: 3pt; color: ${text}; font-weight: 400; text-align: center; }
 `;
 }

@@ -7,12 +7,21 @@ import {
 import type { Localization } from '../../i18n/localization';
 import {
   createGridBlocks,
-  ELEVATED_MARK,
   findCycleResult,
+  RESULT_MARKS,
   UNKNOWN_CELL,
 } from './gridBlocks';
 import type { ReportBlock, ReportPart } from './reportDocument';
 import { describeSpan, getSpanTitle } from './reportText';
+
+const MARKED_RESULTS = [
+  'elevatedCleared',
+  'elevatedPersistent',
+  'insufficientData',
+] as const;
+
+/** It shows no number, because a high day starts at a different value on each scale. */
+const HIGH_DAY_CELL = { text: '\u00a0', intensity: 1 };
 
 function createGridCaptions(
   { t }: Localization,
@@ -23,14 +32,16 @@ function createGridCaptions(
   const entries = [
     { label: t('pattern.notLogged'), cell: UNKNOWN_CELL },
     { label: t('report.grid.lowestValue'), cell: { text: '0', intensity: 0 } },
-    { label: t('report.grid.highValue'), cell: { text: '3', intensity: 1 } },
+    { label: t('report.grid.highValue'), cell: HIGH_DAY_CELL },
   ];
   const blocks: ReportBlock[] = [{ type: 'legend', entries }];
   if (isCompared) {
-    entries.push({
-      label: t('pattern.grid.elevated'),
-      cell: { text: ELEVATED_MARK, intensity: null },
-    });
+    entries.push(
+      ...MARKED_RESULTS.map(classification => ({
+        label: t(`pattern.classifications.${classification}`),
+        cell: { text: RESULT_MARKS[classification], intensity: null },
+      })),
+    );
   } else if (section.period) {
     blocks.push({ type: 'footnote', text: t('report.grid.notCompared') });
   }

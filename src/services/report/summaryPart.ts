@@ -67,29 +67,37 @@ function createLoggedDaysFact(
   };
 }
 
-function createComparisonBlocks(
+function describeFindings({ t }: Localization, { patterns }: Report): string {
+  const verdict = getOverallVerdict(patterns);
+  if (verdict === 'pattern') {
+    const count = patterns.filter(
+      pattern => pattern.verdict === 'pattern',
+    ).length;
+    return t('report.summary.patternCount', { count });
+  }
+  const hasComparedCycle = patterns.some(
+    ({ scorableCount }) => scorableCount > 0,
+  );
+  return verdict === 'insufficientData' && hasComparedCycle
+    ? t('report.summary.tooFewCycles')
+    : t(`pattern.verdicts.${verdict}`);
+}
+
+function createTableBlocks(
   localization: Localization,
   report: Report,
 ): ReportBlock[] {
-  const { t } = localization;
-  const verdict = getOverallVerdict(report.patterns);
-  const count = report.patterns.filter(
-    pattern => pattern.verdict === 'pattern',
-  ).length;
-  const tables = createComparisonTables(localization, report);
-  return [
-    { type: 'heading', text: t('report.summary.comparisonTitle') },
-    {
-      type: 'lead',
-      text:
-        verdict === 'pattern'
-          ? t('report.summary.patternCount', { count })
-          : t(`pattern.verdicts.${verdict}`),
-    },
-    ...(tables.length > 0
-      ? tables
-      : createFrequencyTables(localization, report)),
-  ];
+  const comparisonTables = createComparisonTables(localization, report);
+  const tables =
+    comparisonTables.length > 0
+      ? comparisonTables
+      : createFrequencyTables(localization, report);
+  return tables.length > 0
+    ? [
+        ...tables,
+        { type: 'footnote', text: localization.t('report.summary.scales') },
+      ]
+    : [];
 }
 
 function createTreatmentBlock(
@@ -124,11 +132,11 @@ export function createSummaryPart(
     kind === 'cycle' ? listCycleFacts(localization, report) : [];
   const findings: ReportBlock[] =
     kind === 'cycle'
-      ? createComparisonBlocks(localization, report)
-      : [
-          { type: 'lead', text: t('report.summary.noPeriods') },
-          ...createFrequencyTables(localization, report),
-        ];
+      ? [
+          { type: 'heading', text: t('report.summary.comparisonTitle') },
+          { type: 'lead', text: describeFindings(localization, report) },
+        ]
+      : [{ type: 'lead', text: t('report.summary.noPeriods') }];
   return {
     title: t('report.summary.title'),
     subtitle: `${dates} · ${describeSpanCount(localization, kind, sections.length)}`,
@@ -139,7 +147,7 @@ export function createSummaryPart(
         entries: [...cycleFacts, createLoggedDaysFact(localization, report)],
       },
       ...findings,
-      { type: 'footnote', text: t('report.summary.scales') },
+      ...createTableBlocks(localization, report),
       { type: 'heading', text: t('pattern.links.treatments') },
       createTreatmentBlock(localization, report),
       {
