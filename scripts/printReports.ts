@@ -1,7 +1,7 @@
-import { mkdirSync } from 'node:fs';
+import { mkdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
-import { chromium } from 'playwright-core';
+import { chromium, type Page } from 'playwright-core';
 import initSqlJs from 'sql.js';
 import { createFakeClock } from '../dev/fakes/fakeClock';
 import { createFakeDisk } from '../dev/fakes/fakeDisk';
@@ -40,7 +40,7 @@ const SAMPLES: Sample[] = [
       dayNotes: [
         createDayNote({
           date: '2027-01-05',
-          text: '</td><script>alert(1)</script>\n<b>Plain</b> & "quoted" 日本語 ที่นี่',
+          text: '</td><script>alert(1)</script>\n<b>Plain</b> & "quoted"',
         }),
       ],
     },
@@ -65,6 +65,29 @@ async function readSampleReport({ spanCount, diary }: Sample) {
     spans: spans.slice(-spanCount),
     includesNotes: diary?.dayNotes !== undefined,
   });
+}
+
+/** Phones have a Thai system font and many computers do not. The page's policy allows no font URL. */
+async function addThaiFont(page: Page): Promise<void> {
+  for (const [suffix, weight] of [
+    ['Regular', '400'],
+    ['Bold', '700'],
+  ]) {
+    const bytes = [
+      ...readFileSync(`src/assets/fonts/NotoSansThai-${suffix}.ttf`),
+    ];
+    await page.evaluate(
+      async font => {
+        const data = new Uint8Array(font.bytes);
+        document.fonts.add(
+          await new FontFace('Noto Sans Thai', data, {
+            weight: font.weight,
+          }).load(),
+        );
+      },
+      { bytes, weight },
+    );
+  }
 }
 
 /** Prints sample reports to PDF in Chromium, for checking the page layout in one language. */
@@ -98,6 +121,9 @@ async function printReports(): Promise<void> {
           getPageSize(values.region),
         ),
       );
+      if (language === 'th') {
+        await addThaiFont(page);
+      }
       const path = join(values.output, `${language}-${sample.name}.pdf`);
       await page.pdf({ path, preferCSSPageSize: true, printBackground: true });
       console.log(path);

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
+import { LanguageTheme } from '../../components/LanguageTheme';
 import { ChoiceRow, LinkRow } from '../../components/Row';
 import { DividedList } from '../../components/RowGroup';
 import { LANGUAGES, type Language } from '../../domain/model';
 import { LANGUAGE_NAMES } from '../../i18n/languages';
-import { LanguageTheme } from './LanguageTheme';
 
 interface LanguageRowProps {
   language: Language;

@@ -12,7 +12,13 @@ import { spacing } from '../../theme';
 
 const DAY_WIDTH = 20;
 const LABEL_WIDTH = 128;
+const MAX_LABEL_WIDTH = 168;
 const RESULT_WIDTH = 48;
+
+/** Large labels wrap, so that the first days remain visible on a narrow phone. */
+function getLabelWidth(fontScale: number): number {
+  return Math.min(LABEL_WIDTH * fontScale, MAX_LABEL_WIDTH);
+}
 
 export function PreviewCell({ cell }: { cell: GridCell }) {
   const { colors, fontScale } = useTheme();
@@ -57,7 +63,7 @@ function PreviewRow({
   }
   return (
     <View accessible style={styles.row}>
-      <Animated.View style={[labelStyle, { width: LABEL_WIDTH * fontScale }]}>
+      <Animated.View style={[labelStyle, { width: getLabelWidth(fontScale) }]}>
         <AppText
           variant="caption"
           color={kind === 'axis' ? 'textMuted' : 'text'}
@@ -117,7 +123,7 @@ export function PreviewGrid({ grid }: { grid: GridBlock }) {
       )}
     >
       <View style={styles.rows}>
-        <View style={[styles.row, { marginLeft: LABEL_WIDTH * fontScale }]}>
+        <View style={[styles.row, { marginLeft: getLabelWidth(fontScale) }]}>
           {bands.map(({ label, width }, index) => (
             <AppText
               key={index}

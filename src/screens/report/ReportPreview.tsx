@@ -7,10 +7,10 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { IconButton } from '../../components/IconButton';
+import { LanguageTheme } from '../../components/LanguageTheme';
 import { useAdapters } from '../../hooks/useAdapters';
 import type { ReportDocument } from '../../services/report/reportDocument';
 import { spacing } from '../../theme';
-import { LanguageTheme } from './LanguageTheme';
 import { PreviewBlock } from './PreviewBlock';
 
 /** Shows one part at a time, because a grid has up to a thousand cells. */

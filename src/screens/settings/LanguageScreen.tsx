@@ -1,19 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
+import { LanguageTheme } from '../../components/LanguageTheme';
 import { ChoiceRow } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { LANGUAGES } from '../../domain/model';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useAppStore } from '../../hooks/useAppStore';
-import { ThemeContext, useTheme } from '../../hooks/useTheme';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 import { LANGUAGE_NAMES, selectLanguage } from '../../i18n/languages';
-import { createTheme } from '../../theme';
 
 export function LanguageScreen() {
   const { t } = useTranslation();
-  const theme = useTheme();
   const { deviceLocale } = useAdapters();
   const override = useAppStore(state => state.settings.language);
   const updateSettings = useUpdateSettings();
@@ -32,17 +30,13 @@ export function LanguageScreen() {
       </RowGroup>
       <RowGroup>
         {LANGUAGES.map(language => (
-          // Each name is set in the typeface of its own script.
-          <ThemeContext
-            key={language}
-            value={createTheme({ ...theme, language })}
-          >
+          <LanguageTheme key={language} language={language}>
             <ChoiceRow
               label={LANGUAGE_NAMES[language]}
               isSelected={override === language}
               onPress={() => updateSettings({ language })}
             />
-          </ThemeContext>
+          </LanguageTheme>
         ))}
       </RowGroup>
       <AppText variant="footnote" color="textMuted" align="center">

@@ -33,7 +33,7 @@ export const RESULT_MARKS: Record<WindowClassification, string> = {
 };
 export const UNKNOWN_CELL: GridCell = { text: '·', intensity: null };
 
-export function findCycleResult(
+function findCycleResult(
   { patterns }: Report,
   { range }: ReportSection,
   item: PatternItem,
@@ -41,6 +41,14 @@ export function findCycleResult(
   return patterns
     .find(pattern => pattern.item === item)
     ?.cycles.find(({ period }) => period.startDate === range.startDate);
+}
+
+/** Every item has a result for the same cycles, so one item answers for all. */
+export function isSectionCompared(
+  report: Report,
+  section: ReportSection,
+): boolean {
+  return findCycleResult(report, section, 'anger') !== undefined;
 }
 
 function createAxisRow(label: string, dayNumbers: number[]): GridRow {
@@ -187,12 +195,11 @@ export function createGridBlocks(
   const dates = listDates(section.dailyValues.range);
   const loggedDays = listLoggedDays(section.dailyValues);
   const leadingDayCount = countLeadingDays(section);
-  const isCompared = findCycleResult(report, section, 'anger') !== undefined;
   return splitDays(dates.length)
     .filter(run => sliceSpan(loggedDays, run).includes(true))
     .map(run => {
       const { startIndex, dayCount } = run;
-      const hasResults = startIndex === 0 && isCompared;
+      const hasResults = startIndex === 0 && isSectionCompared(report, section);
       const dateLabel = formatRange(localization, {
         startDate: dates[startIndex]!,
         endDate: dates[startIndex + dayCount - 1]!,

@@ -7,7 +7,7 @@ import {
 import type { Localization } from '../../i18n/localization';
 import {
   createGridBlocks,
-  findCycleResult,
+  isSectionCompared,
   RESULT_MARKS,
   UNKNOWN_CELL,
 } from './gridBlocks';
@@ -28,14 +28,13 @@ function createGridCaptions(
   report: Report,
   section: ReportSection,
 ): ReportBlock[] {
-  const isCompared = findCycleResult(report, section, 'anger') !== undefined;
   const entries = [
     { label: t('pattern.notLogged'), cell: UNKNOWN_CELL },
     { label: t('report.grid.lowestValue'), cell: { text: '0', intensity: 0 } },
     { label: t('report.grid.highValue'), cell: HIGH_DAY_CELL },
   ];
   const blocks: ReportBlock[] = [{ type: 'legend', entries }];
-  if (isCompared) {
+  if (isSectionCompared(report, section)) {
     entries.push(
       ...MARKED_RESULTS.map(classification => ({
         label: t(`pattern.classifications.${classification}`),

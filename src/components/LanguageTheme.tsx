@@ -1,7 +1,7 @@
 import { useMemo, type PropsWithChildren } from 'react';
-import type { Language } from '../../domain/model';
-import { ThemeContext, useTheme } from '../../hooks/useTheme';
-import { createTheme } from '../../theme';
+import type { Language } from '../domain/model';
+import { ThemeContext, useTheme } from '../hooks/useTheme';
+import { createTheme } from '../theme';
 
 /** Sets `children` in the typeface and line height of `language`. */
 export function LanguageTheme({
