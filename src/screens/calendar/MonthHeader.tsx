@@ -83,7 +83,7 @@ export function MonthHeader({
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
-    alignItems: 'flex-start',
+    alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: 14,
   },
