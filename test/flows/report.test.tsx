@@ -1,5 +1,8 @@
 import { createDayNote, createMoodEntry } from '../support/createEntries';
-import { advanceTimers, renderApp, screen } from '../support/renderApp';
+import { advanceTimers, pressControl } from '../support/interactions';
+import { renderApp, screen } from '../support/renderApp';
+
+const SHEET_CLOSE_MILLISECONDS = 500;
 
 const NOTED_DIARY = {
   dayNotes: [createDayNote({ text: 'private day note' })],
@@ -12,19 +15,15 @@ async function renderReport(options = {}) {
     diary: NOTED_DIARY,
     ...options,
   });
-  async function press(name, role = 'button') {
-    await app.user.press(screen.getByRole(role, { name }));
-    await advanceTimers(500);
-  }
   async function shareHtml() {
-    await press('Share PDF');
+    await pressControl('Share PDF');
     return app.adapters.shareSheet.sharedFiles.at(-1).text;
   }
   const listPdfPaths = () =>
     app.adapters.disk.listFilePaths().filter(path => path.endsWith('.pdf'));
-  await press('Settings', 'tab');
-  await press(/^Report for your doctor/);
-  return { ...app, press, shareHtml, listPdfPaths };
+  await pressControl('Settings', 'tab');
+  await pressControl(/^Report for your doctor/);
+  return { ...app, shareHtml, listPdfPaths };
 }
 
 test('an empty diary has nothing to share', async () => {
@@ -39,37 +38,39 @@ test('notes are left out by default', async () => {
 });
 
 test('notes are shared once they are turned on', async () => {
-  const { press, shareHtml } = await renderReport();
-  await press('Include notes', 'switch');
+  const { shareHtml } = await renderReport();
+  await pressControl('Include notes', 'switch');
   expect(await shareHtml()).toMatch(/private day note.*private mood note/);
 });
 
 test('the preview shows the notes that would be shared', async () => {
-  const { press } = await renderReport({ scenario: 'empty' });
-  await press('Include notes', 'switch');
-  await press('Next part');
+  await renderReport({ scenario: 'empty' });
+  await pressControl('Include notes', 'switch');
+  await pressControl('Next part');
   expect(screen.getByText('private day note')).toBeOnTheScreen();
 });
 
 test('a deselected cycle is left out', async () => {
-  const { press, shareHtml } = await renderReport();
-  await press(/^Cycles/);
-  await press(/Unfinished/, 'checkbox');
-  await press('Done');
+  const { shareHtml } = await renderReport();
+  await pressControl(/^Cycles/);
+  await pressControl(/Unfinished/, 'checkbox');
+  await pressControl('Done');
+  await advanceTimers(SHEET_CLOSE_MILLISECONDS);
   expect(await shareHtml()).toContain('Jan 1, 2027 – Feb 25, 2027 · 2 cycles');
 });
 
 test('at least one month must be chosen', async () => {
-  const { press } = await renderReport({ scenario: 'empty' });
-  await press(/^Months/);
-  await press(/March 2027/, 'checkbox');
+  await renderReport({ scenario: 'empty' });
+  await pressControl(/^Months/);
+  await pressControl(/March 2027/, 'checkbox');
   expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
 });
 
 test("the report's language is independent of the app's", async () => {
-  const { press, shareHtml } = await renderReport();
-  await press(/^Report language/);
-  await press('日本語', 'radio');
+  const { shareHtml } = await renderReport();
+  await pressControl(/^Report language/);
+  await pressControl('日本語', 'radio');
+  await advanceTimers(SHEET_CLOSE_MILLISECONDS);
   expect(await shareHtml()).toMatch(/<html lang="ja">[^]*2027年3月21日/);
 });
 
@@ -77,14 +78,14 @@ test.each([
   ['en-US', { width: 612, height: 792 }],
   ['en-GB', { width: 595, height: 842 }],
 ])('the page size follows the region of %s', async (locale, expectedSize) => {
-  const { adapters, press } = await renderReport({ locale });
-  await press('Share PDF');
+  const { adapters } = await renderReport({ locale });
+  await pressControl('Share PDF');
   expect(adapters.pdfRenderer.documents[0].pageSize).toEqual(expectedSize);
 });
 
 test('the PDF is removed after sharing', async () => {
-  const { adapters, press, listPdfPaths } = await renderReport();
-  await press('Share PDF');
+  const { adapters, listPdfPaths } = await renderReport();
+  await pressControl('Share PDF');
   expect(adapters.shareSheet.sharedFiles).toMatchObject([
     { name: 'ebbnote-report-2027-03-21.pdf', mimeType: 'application/pdf' },
   ]);
@@ -97,11 +98,11 @@ test.each([
 ])(
   'a failure of %s shows a toast and leaves no file',
   async (adapter, method) => {
-    const { adapters, press, listPdfPaths } = await renderReport();
+    const { adapters, listPdfPaths } = await renderReport();
     jest
       .spyOn(adapters[adapter], method)
       .mockRejectedValue(new Error('failed'));
-    await press('Share PDF');
+    await pressControl('Share PDF');
     expect(screen.getByText(/The report couldn’t be shared/)).toBeOnTheScreen();
     expect(listPdfPaths()).toEqual([]);
   },
