@@ -113,6 +113,8 @@ async function printReports(): Promise<void> {
   const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     const page = await browser.newPage();
+    // Added fonts outlive `setContent`, and must precede the first layout.
+    await addThaiFont(page);
     for (const sample of SAMPLES) {
       const report = await readSampleReport(sample);
       await page.setContent(
@@ -121,9 +123,6 @@ async function printReports(): Promise<void> {
           getPageSize(values.region),
         ),
       );
-      if (language === 'th') {
-        await addThaiFont(page);
-      }
       const path = join(values.output, `${language}-${sample.name}.pdf`);
       await page.pdf({ path, preferCSSPageSize: true, printBackground: true });
       console.log(path);

@@ -23,7 +23,7 @@ export function createReportStyles(
   const fonts = [LATIN_FONTS, scriptFonts, 'sans-serif'].filter(Boolean);
   // Thai stacks marks above and below the line, and CJK glyphs fill the em square.
   const lineHeight = scriptFonts ? 1.55 : 1.35;
-  const gridLineHeight = scriptFonts ? 1.45 : 1.2;
+  const gridLineHeight = scriptFonts ? 1.35 : 1.2;
   return `
 @page { size: ${width}pt ${height}pt; margin: 28pt; }
 * { box-sizing: border-box; margin: 0; padding: 0; }
