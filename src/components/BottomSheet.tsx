@@ -1,4 +1,9 @@
-import { createContext, useContext, type PropsWithChildren } from 'react';
+import {
+  createContext,
+  useContext,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -23,6 +28,8 @@ export interface BottomSheetProps {
   isVisible: boolean;
   title: string;
   message?: string;
+  /** Stays visible below content that scrolls. */
+  footer?: ReactNode;
   onClose(): void;
 }
 
@@ -35,6 +42,7 @@ export function BottomSheet({
   isVisible,
   title,
   message,
+  footer,
   onClose,
   children,
 }: PropsWithChildren<BottomSheetProps>) {
@@ -45,6 +53,8 @@ export function BottomSheet({
   const isLocked = useContext(IsLockedContext);
   // react-native-modal treats a duration of 0 as unset.
   const duration = isReduceMotionEnabled ? 1 : ANIMATION_MILLISECONDS;
+
+  const bottomInsetStyle = { paddingBottom: insets.bottom + spacing.xl };
 
   if (isLocked) {
     return null;
@@ -83,10 +93,7 @@ export function BottomSheet({
         <ScrollView
           bounces={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[
-            styles.content,
-            { paddingBottom: insets.bottom + spacing.xl },
-          ]}
+          contentContainerStyle={[styles.content, !footer && bottomInsetStyle]}
         >
           <OpaqueSurface>
             <AppText role="heading" variant="title" align="center">
@@ -100,6 +107,11 @@ export function BottomSheet({
             {children}
           </OpaqueSurface>
         </ScrollView>
+        {footer && (
+          <View style={[styles.content, bottomInsetStyle]}>
+            <OpaqueSurface>{footer}</OpaqueSurface>
+          </View>
+        )}
       </KeyboardAvoidingView>
     </Modal>
   );

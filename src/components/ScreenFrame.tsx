@@ -1,4 +1,9 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import {
+  useRef,
+  type PropsWithChildren,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -19,6 +24,7 @@ export interface ScreenBodyProps {
 
 interface ScreenFrameProps extends ScreenBodyProps {
   header?: ReactNode;
+  scrollRef?: RefObject<ScrollView | null>;
 }
 
 /** The content container style of a screen's scroll view or list. */
@@ -36,11 +42,15 @@ export function ScreenFrame({
   header,
   footer,
   isScrollable = true,
+  scrollRef,
   children,
 }: PropsWithChildren<ScreenFrameProps>) {
   const insets = useSafeAreaInsets();
   const contentStyle = useScreenContentStyle();
-  const focusedInputProps = useScrollToFocusedInput();
+  const defaultScrollRef = useRef<ScrollView>(null);
+  const focusedInputProps = useScrollToFocusedInput(
+    scrollRef ?? defaultScrollRef,
+  );
   const safeAreaStyle = {
     paddingTop: insets.top,
     paddingLeft: insets.left,

@@ -1,5 +1,12 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useScrollToTop } from '@react-navigation/native';
+import {
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import { useAppStore } from '../hooks/useAppStore';
 import { MIN_TOUCH_SIZE, spacing } from '../theme';
 import { AppText } from './AppText';
 import { ScreenFrame, type ScreenBodyProps } from './ScreenFrame';
@@ -11,6 +18,17 @@ interface TabScreenProps extends ScreenBodyProps {
   headerActions?: ReactNode;
 }
 
+/** Tabs stay mounted for days, so they scroll to the top on a new date and when the selected tab is pressed. */
+function useTabScrollRef() {
+  const scrollRef = useRef<ScrollView>(null);
+  const currentDate = useAppStore(state => state.currentDate);
+  useScrollToTop(scrollRef);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [currentDate]);
+  return scrollRef;
+}
+
 /** A tab's screen: a large title on the left and its actions on the right. */
 export function TabScreen({
   title,
@@ -18,6 +36,7 @@ export function TabScreen({
   headerActions,
   ...frameProps
 }: PropsWithChildren<TabScreenProps>) {
+  const scrollRef = useTabScrollRef();
   const header = (
     <View style={styles.header}>
       <View style={styles.titles}>
@@ -33,7 +52,7 @@ export function TabScreen({
       <View style={styles.actions}>{headerActions}</View>
     </View>
   );
-  return <ScreenFrame header={header} {...frameProps} />;
+  return <ScreenFrame header={header} scrollRef={scrollRef} {...frameProps} />;
 }
 
 const styles = StyleSheet.create({

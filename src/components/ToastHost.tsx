@@ -28,7 +28,7 @@ const BOTTOM_OFFSET = 88;
 function ToastView({ toast }: { toast: Toast }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { accessibility } = useAdapters();
+  const { accessibility, appLifecycle } = useAdapters();
   const { isScreenReaderEnabled } = useAccessibilityState();
   const insets = useSafeAreaInsets();
   const hideToast = useAppStore(state => state.hideToast);
@@ -45,6 +45,13 @@ function ToastView({ toast }: { toast: Toast }) {
       return () => clearTimeout(timer);
     }
   }, [accessibility, hideToast, isScreenReaderEnabled, toast]);
+
+  // Timers stop in the background, so Undo would otherwise still be offered days later.
+  useEffect(
+    () =>
+      appLifecycle.subscribe(state => state === 'background' && hideToast()),
+    [appLifecycle, hideToast],
+  );
 
   const ToneIcon = toast.tone === 'error' ? CircleAlert : Check;
   const dismissAction = {
@@ -72,12 +79,12 @@ function ToastView({ toast }: { toast: Toast }) {
           },
         ]}
       >
-        <View accessible role="status" style={styles.summary}>
+        <Touchable role="status" style={styles.summary} onPress={hideToast}>
           <ToneIcon size={18} color={colors.background} />
           <AppText color="background" style={styles.message}>
             {toast.message}
           </AppText>
-        </View>
+        </Touchable>
         <View style={styles.actions}>
           {actions.map(action => (
             <Touchable

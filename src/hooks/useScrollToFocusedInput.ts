@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, type RefObject } from 'react';
 import {
   Keyboard,
   TextInput,
@@ -15,8 +15,7 @@ const BOTTOM_MARGIN = spacing.huge;
  * Returns props for a scroll view that shrinks when the keyboard opens.
  * iOS does not bring the focused input back into view by itself.
  */
-export function useScrollToFocusedInput() {
-  const ref = useRef<ScrollView>(null);
+export function useScrollToFocusedInput(ref: RefObject<ScrollView | null>) {
   const offsetRef = useRef(0);
 
   useEffect(() => {
@@ -43,7 +42,7 @@ export function useScrollToFocusedInput() {
         });
     });
     return () => subscription.remove();
-  }, []);
+  }, [ref]);
 
   function storeOffset(event: NativeSyntheticEvent<NativeScrollEvent>): void {
     offsetRef.current = event.nativeEvent.contentOffset.y;

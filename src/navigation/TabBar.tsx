@@ -64,6 +64,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
 
+  function selectTab(name: keyof TabRoutes): void {
+    const target = state.routes.find(route => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
   function renderTabs(names: (keyof TabRoutes)[]) {
     return (
       <View role="tablist" style={styles.tabs}>
@@ -73,7 +79,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               key={name}
               name={name}
               isSelected={state.routeNames[state.index] === name}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => selectTab(name)}
             />
           ))}
         </OpaqueSurface>

@@ -1,5 +1,6 @@
 import {
   DEFAULT_CYCLE_OPTIONS,
+  getCycleStatus,
   listCycleIntervals,
   sortPeriods,
   type CycleInterval,
@@ -107,6 +108,38 @@ export function isWindowComplete(
   currentDate: LocalDate,
 ): boolean {
   return range.endDate < currentDate;
+}
+
+export interface ProgressWindow extends PeriodWindow {
+  /** True if `period` starts on the predicted date and is not logged yet. */
+  isPredicted: boolean;
+}
+
+/**
+ * Returns the window that logging can still fill: the latest one until its day 10 has passed,
+ * then the one around the predicted start. A late period starts on `currentDate` at the earliest.
+ */
+export function findProgressWindow(
+  periods: readonly CyclePeriod[],
+  currentDate: LocalDate,
+  options: CycleOptions = DEFAULT_CYCLE_OPTIONS,
+): ProgressWindow | undefined {
+  const [latestWindow] = listPeriodWindows(periods, options).slice(-1);
+  const [predictedStart] = getCycleStatus(
+    periods,
+    currentDate,
+    options,
+  ).predictedStarts;
+  const isInProgress =
+    latestWindow && !isWindowComplete(latestWindow, currentDate);
+  if (isInProgress || predictedStart === undefined) {
+    return latestWindow && { ...latestWindow, isPredicted: false };
+  }
+  const startDate = getLaterDate(predictedStart, currentDate);
+  return {
+    ...createPeriodWindow({ startDate, endDate: null }),
+    isPredicted: true,
+  };
 }
 
 /** Returns the days of `range` that a treatment covers, or null if it covers none. */

@@ -18,6 +18,7 @@ import {
   type DaySpan,
   type ItemPattern,
   type PatternItem,
+  type ProgressWindow,
   type WindowValues,
 } from '../../domain/pattern';
 import { useAppStore } from '../../hooks/useAppStore';
@@ -25,7 +26,7 @@ import { useCycleOptions } from '../../hooks/useCycleOptions';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useTheme } from '../../hooks/useTheme';
 import { radius, spacing } from '../../theme';
-import { useLatestWindow } from './useLatestWindow';
+import { useProgressWindow } from './useProgressWindow';
 
 interface MeterProps {
   label: string;
@@ -71,7 +72,7 @@ function Meter({ label, count, requiredCount }: MeterProps) {
 }
 
 interface WindowProgressProps {
-  periodWindow: WindowValues;
+  periodWindow: ProgressWindow & WindowValues;
   item: PatternItem;
 }
 
@@ -79,7 +80,7 @@ function WindowProgress({ periodWindow, item }: WindowProgressProps) {
   const { t } = useTranslation();
   const { formatDate } = useLocalization();
   const currentDate = useAppStore(state => state.currentDate);
-  const { period, range, dailyValues } = periodWindow;
+  const { period, range, dailyValues, isPredicted } = periodWindow;
   const countKnownDays = (span: DaySpan) =>
     sliceSpan(dailyValues.series[item], span).filter(value => value !== null)
       .length;
@@ -87,9 +88,11 @@ function WindowProgress({ periodWindow, item }: WindowProgressProps) {
     <>
       <Divider />
       <AppText role="heading" variant="label">
-        {t('pattern.progress.latestPeriod', {
-          date: formatDate(period.startDate, 'dayMonth'),
-        })}
+        {isPredicted
+          ? t('pattern.progress.nextPeriod')
+          : t('pattern.progress.latestPeriod', {
+              date: formatDate(period.startDate, 'dayMonth'),
+            })}
       </AppText>
       <Meter
         label={t('pattern.premenstrualWindow')}
@@ -101,7 +104,7 @@ function WindowProgress({ periodWindow, item }: WindowProgressProps) {
         count={countKnownDays(POSTMENSTRUAL_SPAN)}
         requiredCount={MIN_KNOWN_DAYS_PER_WINDOW}
       />
-      {!isWindowComplete(periodWindow, currentDate) && (
+      {!isPredicted && !isWindowComplete(periodWindow, currentDate) && (
         <AppText variant="footnote" color="textMuted">
           {t('pattern.progress.comparedOn', {
             date: formatDate(addDays(range.endDate, 1), 'dayMonth'),
@@ -118,7 +121,7 @@ export function ProgressCard({ pattern }: { pattern: ItemPattern }) {
   const navigation = useNavigation();
   const currentDate = useAppStore(state => state.currentDate);
   const isPaused = isTrackingPaused(currentDate, useCycleOptions());
-  const latestWindow = useLatestWindow();
+  const progressWindow = useProgressWindow();
   const ruleKey = isRatingItem(pattern.item)
     ? 'pattern.progress.ratingRule'
     : 'pattern.progress.rule';
@@ -132,10 +135,10 @@ export function ProgressCard({ pattern }: { pattern: ItemPattern }) {
       <AppText variant="footnote" color="textMuted">
         {t(isPaused ? 'pattern.progress.paused' : ruleKey)}
       </AppText>
-      {!isPaused && latestWindow && (
-        <WindowProgress periodWindow={latestWindow} item={pattern.item} />
+      {!isPaused && progressWindow && (
+        <WindowProgress periodWindow={progressWindow} item={pattern.item} />
       )}
-      {!isPaused && !latestWindow && (
+      {!isPaused && !progressWindow && (
         <Button
           variant="soft"
           label={t('pattern.progress.openPeriods')}

@@ -31,6 +31,20 @@ export function RecentPeriodsSheet({
       title={t('periods.recentSheet.title')}
       message={t('periods.recentSheet.message')}
       onClose={onClose}
+      footer={
+        <>
+          <InlineError message={form.formErrorMessage} />
+          <Button
+            label={t('common.actions.save')}
+            onPress={() => isVisible && form.saveDrafts()}
+          />
+          <Button
+            variant="plain"
+            label={t('common.actions.notNow')}
+            onPress={onClose}
+          />
+        </>
+      }
     >
       {form.loggedPeriods.map(period => (
         <Row
@@ -69,16 +83,6 @@ export function RecentPeriodsSheet({
           )}
         </Fragment>
       ))}
-      <InlineError message={form.formErrorMessage} />
-      <Button
-        label={t('common.actions.save')}
-        onPress={() => isVisible && form.saveDrafts()}
-      />
-      <Button
-        variant="plain"
-        label={t('common.actions.notNow')}
-        onPress={onClose}
-      />
     </BottomSheet>
   );
 }

@@ -45,11 +45,11 @@ export function TodayScreen() {
       {isLateNight && <YesterdayRow />}
       <CycleSection />
       <MoodCard />
-      <SymptomsCard />
       <CheckInRow
         date={getDefaultCheckInDate(currentDate, isLateNight)}
         label={isLateNight ? t('checkIn.yesterdayTitle') : t('checkIn.title')}
       />
+      <SymptomsCard />
       <BackupHintCard />
       <CheckInOffer />
     </TabScreen>
