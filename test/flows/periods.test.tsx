@@ -474,3 +474,20 @@ describe('cycle settings', () => {
     expect((await readDiary()).trackingPauses).toEqual([]);
   });
 });
+
+describe('bleeding that resumes two days after the end', () => {
+  test.each([
+    ['Continue that period', '2027-02-26/open'],
+    ['Log a separate period', '2027-03-04/open'],
+  ])('"%s" makes %s the latest period', async (answer, expectedPeriod) => {
+    const { pressButton, listPeriods } = await renderDiary(
+      threePeriods,
+      '2027-03-04',
+    );
+    await pressButton('Period started');
+
+    await pressButton(answer);
+
+    expect((await listPeriods()).at(-1)).toBe(expectedPeriod);
+  });
+});

@@ -16,7 +16,11 @@ test.each([
   [null, '2027-03-15', 'askEnd'],
   [null, '2027-03-16', 'confirmEnd'],
   ['2027-03-05', '2027-03-05', 'reopen'],
-  ['2027-03-05', '2027-03-06', 'start'],
+  ['2027-03-05', '2027-03-06', 'askReopen'],
+  ['2027-03-05', '2027-03-08', 'askReopen'],
+  ['2027-03-05', '2027-03-09', 'start'],
+  ['2027-03-15', '2027-03-16', 'start'],
+  [null, '2027-02-28', 'edit'],
 ])(
   'for a period from 1 March to %s, the action on %s is %s',
   (endDate, currentDate, expectedType) => {

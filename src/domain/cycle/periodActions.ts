@@ -7,12 +7,17 @@ import { findPeriodIndex, sortPeriods } from './periodSearch';
 /** A day at most this far before a logged start may be that period's real start. */
 const MAX_START_MOVE_DAYS = 7;
 const PERIOD_DUE_DAYS = 7;
+/** Bleeding that resumes after at most this many days probably belongs to the same period. */
+export const MAX_BLEEDING_GAP_DAYS = 2;
 
 export type CurrentPeriodAction<Period> =
   | { type: 'start' }
   | {
-      /** `askEnd`: open past the average length. `confirmEnd`: open past 15 days. */
-      type: 'end' | 'askEnd' | 'confirmEnd' | 'reopen';
+      /**
+       * `askEnd`: open past the average length. `confirmEnd`: open past 15 days.
+       * `askReopen`: ended a few days ago. `edit`: starts after the current date.
+       */
+      type: 'end' | 'askEnd' | 'confirmEnd' | 'reopen' | 'askReopen' | 'edit';
       period: Period;
     };
 
@@ -25,13 +30,20 @@ export function getCurrentPeriodAction<Period extends PeriodDates>(
   if (!period) {
     return { type: 'start' };
   }
-  if (period.endDate !== null) {
-    // After westward travel, the end can be later than `currentDate`.
-    return period.endDate >= currentDate
-      ? { type: 'reopen', period }
-      : { type: 'start' };
+  // After westward travel, the start and the end can be later than `currentDate`.
+  if (period.startDate > currentDate) {
+    return { type: 'edit', period };
   }
   const dayCount = countDays({ ...period, endDate: currentDate });
+  if (period.endDate !== null) {
+    if (period.endDate >= currentDate) {
+      return { type: 'reopen', period };
+    }
+    const gapDays = getDaysBetween(period.endDate, currentDate) - 1;
+    return gapDays <= MAX_BLEEDING_GAP_DAYS && dayCount <= MAX_PERIOD_LENGTH
+      ? { type: 'askReopen', period }
+      : { type: 'start' };
+  }
   if (dayCount > MAX_PERIOD_LENGTH) {
     return { type: 'confirmEnd', period };
   }

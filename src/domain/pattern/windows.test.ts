@@ -6,6 +6,7 @@ import { DEFAULT_CYCLE_OPTIONS, type CycleOptions } from '../cycle';
 import { listDates } from '../date';
 import type { PeriodRecord } from '../model';
 import {
+  findProgressWindow,
   getOverlapSpan,
   isWindowComplete,
   listPeriodWindows,
@@ -89,4 +90,28 @@ test.each([
   expect(getOverlapSpan(marchWindow.range, { startDate, endDate })).toEqual(
     expected,
   );
+});
+
+describe('findProgressWindow', () => {
+  test.each([
+    ['the latest start through its day 10', '2027-03-07', '2027-02-26', false],
+    ['the predicted start after day 10', '2027-03-08', '2027-03-26', true],
+    [
+      'the current date while the period is late',
+      '2027-03-29',
+      '2027-03-29',
+      true,
+    ],
+    [
+      'the latest start without a prediction',
+      '2027-06-01',
+      '2027-02-26',
+      false,
+    ],
+  ])('uses %s', (_name, currentDate, startDate, isPredicted) => {
+    expect(findProgressWindow(FOUR_PERIODS, currentDate)).toMatchObject({
+      period: { startDate },
+      isPredicted,
+    });
+  });
 });

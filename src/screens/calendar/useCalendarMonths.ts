@@ -11,6 +11,11 @@ import { useDiaryQuery } from '../../hooks/useDiaryQuery';
 
 const ENTRY_TABLES = ['moodEntries', 'symptomEntries', 'dayNotes'] as const;
 
+interface MonthSelection {
+  month: LocalDate;
+  selectedOn: LocalDate;
+}
+
 function listFirstEntryDates(database: Database): (LocalDate | null)[] {
   return ENTRY_TABLES.map(tableName => database[tableName].getFirstDate());
 }
@@ -28,12 +33,12 @@ export function useCalendarMonths() {
     [currentDate, firstRecordDate],
   );
 
-  // Null follows the current month, also across midnight.
-  const [selectedMonth, setSelectedMonth] = useState<LocalDate | null>(null);
+  // The tab stays mounted for days, so a selection lasts only for the date on which it was made.
+  const [selection, setSelection] = useState<MonthSelection | null>(null);
   const currentMonth = getMonthStart(currentDate);
   const month =
-    selectedMonth && months.includes(selectedMonth)
-      ? selectedMonth
+    selection?.selectedOn === currentDate && months.includes(selection.month)
+      ? selection.month
       : currentMonth;
 
   return {
@@ -41,6 +46,6 @@ export function useCalendarMonths() {
     month,
     currentMonth,
     selectMonth: (nextMonth: LocalDate) =>
-      setSelectedMonth(nextMonth === currentMonth ? null : nextMonth),
+      setSelection({ month: nextMonth, selectedOn: currentDate }),
   };
 }

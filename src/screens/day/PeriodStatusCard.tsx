@@ -52,7 +52,7 @@ export function PeriodStatusCard({ date }: { date: LocalDate }) {
   );
   if (mark?.isHatched) {
     periodText = t('periods.day.predicted');
-  } else if (isFuture) {
+  } else if (isFuture && !mark?.isFilled) {
     periodText = t('periods.day.notPredicted');
   }
   // From the predicted start on, a future day probably belongs to another cycle.

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Droplet from 'lucide-react-native/icons/droplet';
+import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Share from 'lucide-react-native/icons/share';
 import { StyleSheet, View } from 'react-native';
@@ -19,12 +20,17 @@ import type { PeriodRecord } from '../../domain/model';
 import { useAppStore, useAppStoreApi } from '../../hooks/useAppStore';
 import { useLocalization } from '../../hooks/useLocalization';
 import { usePeriodActions } from '../../hooks/usePeriodActions';
+import { useSheet } from '../../hooks/useSheet';
 import { useSinglePress } from '../../hooks/useSinglePress';
 import { spacing } from '../../theme';
+import { SamePeriodSheet } from './SamePeriodSheet';
 
+const START_BUTTON = { labelKey: 'start', icon: Droplet } as const;
 const END_BUTTON = { labelKey: 'end', icon: Check } as const;
 const PERIOD_BUTTONS = {
-  start: { labelKey: 'start', icon: Droplet },
+  start: START_BUTTON,
+  askReopen: START_BUTTON,
+  edit: { labelKey: 'edit', icon: Pencil },
   end: END_BUTTON,
   askEnd: END_BUTTON,
   confirmEnd: END_BUTTON,
@@ -62,6 +68,7 @@ export function PeriodControls({ status }: { status: CycleStatus }) {
   const periods = useAppStore(state => state.periods);
   const currentDate = useAppStore(state => state.currentDate);
   const actions = usePeriodActions();
+  const samePeriodSheet = useSheet<PeriodRecord>();
 
   const pressPeriodButton = useSinglePress(() => {
     const { date } = store.getState().syncClock();
@@ -73,6 +80,12 @@ export function PeriodControls({ status }: { status: CycleStatus }) {
         return actions.endPeriod(action.period, date);
       case 'reopen':
         return actions.reopenPeriod(action.period);
+      case 'askReopen':
+        return samePeriodSheet.openSheet(action.period);
+      case 'edit':
+        return navigation.navigate('PeriodEditor', {
+          periodId: action.period.id,
+        });
       case 'askEnd':
       case 'confirmEnd':
         return actions.endSheet.openSheet({ openPeriod: action.period });
@@ -110,6 +123,13 @@ export function PeriodControls({ status }: { status: CycleStatus }) {
         <LongCyclePrompt />
       )}
       <PeriodEndSheet sheet={actions.endSheet} />
+      <SamePeriodSheet
+        sheet={samePeriodSheet}
+        onReopen={actions.reopenPeriod}
+        onStartSeparate={() =>
+          actions.startPeriod(store.getState().syncClock().date)
+        }
+      />
     </>
   );
 }
