@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { countDays, isLocalDate, isLocalTime } from '../date';
 import * as model from '../model';
-import { countCodePoints } from '../text';
+import { countCodePoints, replaceLoneSurrogates } from '../text';
 import type { PortableSettings } from './backupFormat';
 
 const MAX_ID_LENGTH = 64;
@@ -21,6 +21,7 @@ function createIntegerSchema(minimum: number, maximum: number) {
 function createTextSchema(maxLength: number, minLength = 0) {
   return v.pipe(
     v.string(),
+    v.transform(replaceLoneSurrogates),
     v.minLength(minLength),
     v.excludes('\0'),
     v.check(
