@@ -58,10 +58,6 @@ export const createPeriodSlice: SliceCreator<PeriodSlice> = (_set, get) => {
     return replacePeriods(clearStaleReviews(get().periods, periods));
   }
 
-  function findOpenPause() {
-    return get().trackingPauses.find(pause => pause.endDate === null);
-  }
-
   return {
     savePeriods(drafts) {
       const now = get().syncClock();
@@ -106,7 +102,7 @@ export const createPeriodSlice: SliceCreator<PeriodSlice> = (_set, get) => {
 
     pauseTracking() {
       const { date } = get().syncClock();
-      if (!findOpenPause()) {
+      if (get().trackingPauses.every(pause => pause.endDate !== null)) {
         get().commitWrite(['trackingPauses'], database =>
           database.trackingPauses.save({
             id: createId(),
@@ -119,15 +115,19 @@ export const createPeriodSlice: SliceCreator<PeriodSlice> = (_set, get) => {
 
     resumeTracking() {
       const { date } = get().syncClock();
-      const pause = findOpenPause();
-      if (!pause) {
-        return;
-      }
+      // After westward travel or a clock change, a pause that has ended can include today again.
+      const pauses = get().trackingPauses.filter(
+        pause =>
+          pause.endDate === null ||
+          (pause.startDate <= date && date < pause.endDate),
+      );
       get().commitWrite(['trackingPauses'], ({ trackingPauses }) =>
-        // A pause that lasted no day is removed, so that it excludes no cycle.
-        date > pause.startDate
-          ? trackingPauses.save({ ...pause, endDate: date })
-          : trackingPauses.remove(pause.id),
+        pauses.forEach(pause =>
+          // A pause that lasted no day is removed, so that it excludes no cycle.
+          date > pause.startDate
+            ? trackingPauses.save({ ...pause, endDate: date })
+            : trackingPauses.remove(pause.id),
+        ),
       );
     },
   };
