@@ -16,14 +16,14 @@ interface AppProps {
 }
 
 export function App({ adapters, initialSafeAreaMetrics }: AppProps) {
-  const { launch, retryLaunch } = useAppLaunch(adapters);
+  const { launch, retryLaunch, checkDatabase } = useAppLaunch(adapters);
   return (
     <SafeAreaProvider initialMetrics={initialSafeAreaMetrics}>
       <AdaptersContext value={adapters}>
         {launch.status === 'ready' && (
           <StoreProvider store={launch.store}>
             <LockGate>
-              <ErrorBoundary>
+              <ErrorBoundary onError={() => checkDatabase(launch.store)}>
                 <RootNavigator />
                 <ToastHost />
               </ErrorBoundary>

@@ -38,6 +38,13 @@ function createDatabase(connection: SqlConnection) {
     vacuum(): void {
       connection.execute('VACUUM');
     },
+    /** Reads the whole file, and throws if any part is damaged or unreadable. */
+    checkIntegrity(): void {
+      const [row] = connection.execute('PRAGMA quick_check(1)');
+      if (row?.quick_check !== 'ok') {
+        throw new Error(`quick_check reported: ${row?.quick_check}`);
+      }
+    },
     close: () => connection.close(),
   };
 }

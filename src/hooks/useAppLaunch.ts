@@ -2,6 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { DEFAULT_SETTINGS } from '../domain/model';
 import { loadLocalization, type Localization } from '../i18n/localization';
 import type { PlatformAdapters } from '../platform/adapters';
+import { readDevicePreferences } from '../platform/deviceLocale';
 import { initializeApp } from '../services/initializeApp';
 import { createAppStore, type AppStore } from '../store/appStore';
 
@@ -10,6 +11,17 @@ type LaunchState =
   | { status: 'ready'; store: AppStore }
   | { status: 'failed'; error: unknown; localization: Localization };
 
+async function createFailedLaunch(
+  adapters: PlatformAdapters,
+  error: unknown,
+): Promise<LaunchState> {
+  const localization = await loadLocalization(
+    DEFAULT_SETTINGS,
+    readDevicePreferences(adapters.deviceLocale),
+  );
+  return { status: 'failed', error, localization };
+}
+
 async function launchApp(adapters: PlatformAdapters): Promise<LaunchState> {
   try {
     return {
@@ -17,11 +29,7 @@ async function launchApp(adapters: PlatformAdapters): Promise<LaunchState> {
       store: createAppStore(await initializeApp(adapters)),
     };
   } catch (error) {
-    const localization = await loadLocalization(
-      DEFAULT_SETTINGS,
-      adapters.deviceLocale.getPreferences(),
-    );
-    return { status: 'failed', error, localization };
+    return createFailedLaunch(adapters, error);
   }
 }
 
@@ -36,5 +44,14 @@ export function useAppLaunch(adapters: PlatformAdapters) {
     startLaunch();
   }, [startLaunch]);
 
-  return { launch, retryLaunch: startLaunch };
+  /** A database with a damaged page opens normally, and fails only when a screen reads that page. */
+  async function checkDatabase(store: AppStore): Promise<void> {
+    try {
+      store.getState().database.checkIntegrity();
+    } catch (error) {
+      setLaunch(await createFailedLaunch(adapters, error));
+    }
+  }
+
+  return { launch, retryLaunch: startLaunch, checkDatabase };
 }

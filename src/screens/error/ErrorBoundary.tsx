@@ -25,13 +25,17 @@ function RenderErrorScreen({ onReset }: { onReset(): void }) {
 
 /** Replaces its children after a render error. A reset mounts them again in their initial state. */
 export class ErrorBoundary extends Component<
-  PropsWithChildren,
+  PropsWithChildren<{ onError?(): void }>,
   { hasError: boolean }
 > {
   override state = { hasError: false };
 
   static getDerivedStateFromError() {
     return { hasError: true };
+  }
+
+  override componentDidCatch() {
+    this.props.onError?.();
   }
 
   override render() {

@@ -2,6 +2,7 @@ import { useEffect, useState, type PropsWithChildren } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { OpaqueSurface } from '../../components/ScreenBackground';
 import { useAppStore } from '../../hooks/useAppStore';
+import { ErrorBoundary } from '../error/ErrorBoundary';
 import { CoverScreen } from './CoverScreen';
 import { LockScreen } from './LockScreen';
 
@@ -38,7 +39,9 @@ export function LockGate({ children }: PropsWithChildren) {
         <View style={StyleSheet.absoluteFill}>
           {/* The background photo is personal too. */}
           <OpaqueSurface>
-            {isLocked ? <LockScreen /> : <CoverScreen />}
+            <ErrorBoundary>
+              {isLocked ? <LockScreen /> : <CoverScreen />}
+            </ErrorBoundary>
           </OpaqueSurface>
         </View>
       )}
