@@ -1,6 +1,7 @@
 import type { PlatformAdapters } from '../platform/adapters';
 import type { FileSystem } from '../platform/fileSystem';
 import type { PhotoRequest, PhotoResult } from '../platform/photoPicker';
+import { attemptCleanup } from './attemptCleanup';
 import { createId } from './createId';
 
 /** Stored paths are relative, because the iOS container path changes between app updates. */
@@ -42,9 +43,8 @@ export async function importBackgroundPhoto(
       path: await copyToPrivateDirectory(fileSystem, result.path),
     };
   } finally {
-    // A failed cleanup must not discard a photo that was copied.
-    await fileSystem.removePath(result.path).catch(() => {});
-    await photoPicker.removeTemporaryFiles().catch(() => {});
+    await attemptCleanup(fileSystem.removePath(result.path));
+    await attemptCleanup(photoPicker.removeTemporaryFiles());
   }
 }
 

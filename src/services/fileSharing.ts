@@ -1,5 +1,6 @@
 import type { PlatformAdapters } from '../platform/adapters';
 import type { FileSystem } from '../platform/fileSystem';
+import { attemptCleanup } from './attemptCleanup';
 import { createId } from './createId';
 
 export interface FileToShare {
@@ -20,7 +21,7 @@ async function attemptRemoval(
   fileSystem: FileSystem,
   path: string,
 ): Promise<void> {
-  await fileSystem.removePath(path).catch(() => {});
+  await attemptCleanup(fileSystem.removePath(path));
 }
 
 /** Opens the share sheet. Resolves when the user shares or cancels, and rejects on any other outcome. */

@@ -1,6 +1,8 @@
 import { openDatabase, type Database } from '../database/database';
 import { loadLocalization, type Localization } from '../i18n/localization';
 import type { PlatformAdapters } from '../platform/adapters';
+import { readDevicePreferences } from '../platform/deviceLocale';
+import { withTimeout } from '../platform/timeout';
 
 /** What a service needs to do its work. */
 export interface ServiceContext {
@@ -21,12 +23,12 @@ export async function loadCurrentLocalization({
 }: ServiceContext): Promise<Localization> {
   return loadLocalization(
     database.settings.read(),
-    adapters.deviceLocale.getPreferences(),
+    readDevicePreferences(adapters.deviceLocale),
   );
 }
 
 async function createRuntime(adapters: PlatformAdapters): Promise<AppRuntime> {
-  await adapters.fileSystem.createPrivateDirectory();
+  await withTimeout(adapters.fileSystem.createPrivateDirectory());
   const context = { adapters, database: openDatabase(adapters.sqlDriver) };
   try {
     return {

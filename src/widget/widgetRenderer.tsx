@@ -11,6 +11,7 @@ import {
 import { loadLocalization } from '../i18n/localization';
 import type { PlatformAdapters } from '../platform/adapters';
 import { readClock } from '../platform/clock';
+import { readDevicePreferences } from '../platform/deviceLocale';
 import type { FileSystem } from '../platform/fileSystem';
 import { createEmptyTimeline } from '../services/widget/createWidgetTimeline';
 import { TodayWidget } from './TodayWidget';
@@ -42,7 +43,10 @@ async function loadTimeline({
     storedTimeline ??
     createEmptyTimeline(
       DEFAULT_SETTINGS,
-      await loadLocalization(DEFAULT_SETTINGS, deviceLocale.getPreferences()),
+      await loadLocalization(
+        DEFAULT_SETTINGS,
+        readDevicePreferences(deviceLocale),
+      ),
     )
   );
 }

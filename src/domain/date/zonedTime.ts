@@ -26,18 +26,27 @@ export function isLocalTime(text: string): boolean {
   return LOCAL_TIME_PATTERN.test(text);
 }
 
+function createNumericFormat(timeZone: string): Intl.DateTimeFormat {
+  const options = {
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+    hour: '2-digit',
+    minute: '2-digit',
+    hour12: false,
+  } as const;
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...options, timeZone });
+  } catch {
+    // A device can report an id that Intl rejects, such as GMT+05:30. The process time zone is the closest match.
+    return new Intl.DateTimeFormat('en-US', options);
+  }
+}
+
 function getNumericFormat(timeZone: string): Intl.DateTimeFormat {
   let format = formatsByTimeZone.get(timeZone);
   if (!format) {
-    format = new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-      hour: '2-digit',
-      minute: '2-digit',
-      hour12: false,
-    });
+    format = createNumericFormat(timeZone);
     formatsByTimeZone.set(timeZone, format);
   }
   return format;

@@ -6,6 +6,10 @@ import {
 } from '../../domain/import';
 import type { PickedDocument } from '../../platform/documentPicker';
 import {
+  LONG_TASK_TIMEOUT_MILLISECONDS,
+  withTimeout,
+} from '../../platform/timeout';
+import {
   loadImportText,
   readPickedDocument,
   type LoadedFile,
@@ -57,7 +61,7 @@ export function useImportFile(
     let text = '';
     try {
       await showProgress(0);
-      text = await readText();
+      text = await withTimeout(readText(), LONG_TASK_TIMEOUT_MILLISECONDS);
       const file = await loadImportText(text, clock, {
         dateOrder,
         onProgress: showProgress,

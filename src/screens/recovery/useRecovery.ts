@@ -3,6 +3,10 @@ import { useTranslation } from 'react-i18next';
 import type { Backup } from '../../domain/backup/backupFormat';
 import { useAdapters } from '../../hooks/useAdapters';
 import {
+  LONG_TASK_TIMEOUT_MILLISECONDS,
+  withTimeout,
+} from '../../platform/timeout';
+import {
   preserveDatabase,
   recoverFromBackup,
 } from '../../services/backup/recoverDatabase';
@@ -30,7 +34,9 @@ export function useRecovery(launchApp: () => Promise<void>) {
     setStatus('busy');
     await yieldToUi();
     try {
-      await repairDatabase?.();
+      if (repairDatabase) {
+        await withTimeout(repairDatabase(), LONG_TASK_TIMEOUT_MILLISECONDS);
+      }
       await launchApp();
       // A successful launch has unmounted the screen by now.
       setStatus('stillFailing');

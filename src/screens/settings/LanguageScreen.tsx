@@ -9,6 +9,7 @@ import { useAdapters } from '../../hooks/useAdapters';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 import { LANGUAGE_NAMES, selectLanguage } from '../../i18n/languages';
+import { readDevicePreferences } from '../../platform/deviceLocale';
 
 export function LanguageScreen() {
   const { t } = useTranslation();
@@ -16,7 +17,7 @@ export function LanguageScreen() {
   const override = useAppStore(state => state.settings.language);
   const updateSettings = useUpdateSettings();
   const deviceLanguage = selectLanguage(
-    deviceLocale.getPreferences().languageTags,
+    readDevicePreferences(deviceLocale).languageTags,
   );
   return (
     <Screen title={t('settings.language.title')}>

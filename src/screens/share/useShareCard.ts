@@ -6,6 +6,7 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useCycleStatus } from '../../hooks/useCycleStatus';
 import { useDayRecords } from '../../hooks/useDayRecords';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
+import { withTimeout } from '../../platform/timeout';
 import { shareTemporaryFile } from '../../services/fileSharing';
 import {
   selectSharedRecords,
@@ -35,8 +36,8 @@ export function useShareCard() {
     if (!captureRef.current) {
       throw new Error('captureRef is not attached to a view');
     }
-    const temporaryPath = await adapters.viewCapture.capturePng(
-      captureRef.current,
+    const temporaryPath = await withTimeout(
+      adapters.viewCapture.capturePng(captureRef.current),
     );
     await runWithLockSuspended(() =>
       shareTemporaryFile(adapters, {

@@ -1,5 +1,6 @@
 import { DATABASE_FILE_NAME } from '../../database/database';
 import type { FileSystem } from '../../platform/fileSystem';
+import { withTimeout } from '../../platform/timeout';
 import type { ServiceContext } from '../initializeApp';
 
 /** Removes the photo, preserved databases and whatever else lies beside the open database. */
@@ -19,13 +20,16 @@ export async function eraseResidualData({
   adapters,
   database,
 }: ServiceContext): Promise<boolean> {
-  const results = await Promise.allSettled([
+  const steps = [
     Promise.resolve().then(database.vacuum),
     removePrivateFiles(adapters.fileSystem),
     adapters.fileSystem.clearCaches(),
     adapters.notifier.cancelAllNotifications(),
     adapters.widgetHost.clearTimeline(),
     adapters.authenticator.removeSecret(),
-  ]);
+  ];
+  const results = await Promise.allSettled(
+    steps.map(step => withTimeout(step)),
+  );
   return results.every(result => result.status === 'fulfilled');
 }

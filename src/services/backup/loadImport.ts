@@ -20,6 +20,7 @@ import {
 import { readClock, type Clock } from '../../platform/clock';
 import type { PickedDocument } from '../../platform/documentPicker';
 import type { FileSystem } from '../../platform/fileSystem';
+import { attemptCleanup } from '../attemptCleanup';
 import { createId } from '../createId';
 
 export interface LoadedBackup extends Backup {
@@ -48,7 +49,7 @@ export async function readPickedDocument(
     return await fileSystem.readTextFile(path);
   } finally {
     // iOS makes its own temporary copy as soon as a file is picked.
-    await fileSystem.clearCaches();
+    await attemptCleanup(fileSystem.clearCaches());
   }
 }
 

@@ -6,6 +6,7 @@ import {
 } from '../../domain/backup/fileLimits';
 import type { LocalDate } from '../../domain/date';
 import type { Localization } from '../../i18n/localization';
+import { attemptCleanup } from '../attemptCleanup';
 import type { ServiceContext } from '../initializeApp';
 import { createDiaryCsv } from './diaryCsv';
 
@@ -32,6 +33,6 @@ export async function saveExport(
     await fileSystem.writeTextFile(path, text);
     return await documentPicker.saveDocument(path, MIME_TYPES[format]);
   } finally {
-    await fileSystem.removePath(path);
+    await attemptCleanup(fileSystem.removePath(path));
   }
 }

@@ -1,4 +1,5 @@
 import { loadLocalization } from '../../i18n/localization';
+import { readDevicePreferences } from '../../platform/deviceLocale';
 import type { Unsubscribe } from '../../platform/unsubscribe';
 import type { AppStore } from '../appStore';
 
@@ -11,7 +12,7 @@ export function startLocalizationEffect(store: AppStore): Unsubscribe {
     return JSON.stringify([
       language,
       firstWeekday,
-      adapters.deviceLocale.getPreferences(),
+      readDevicePreferences(adapters.deviceLocale),
     ]);
   }
 
@@ -25,7 +26,7 @@ export function startLocalizationEffect(store: AppStore): Unsubscribe {
     latestInputs = inputs;
     const localization = await loadLocalization(
       store.getState().settings,
-      adapters.deviceLocale.getPreferences(),
+      readDevicePreferences(adapters.deviceLocale),
     );
     if (inputs === latestInputs) {
       store.setState({ localization });

@@ -51,7 +51,15 @@ export function startLockEffect(store: AppStore): Unsubscribe {
     shouldPromptWhenActive = false;
   }
 
-  privacyCover.setEnabled(settings.appLockEnabled);
+  function setCoverEnabled(isEnabled: boolean): void {
+    try {
+      privacyCover.setEnabled(isEnabled);
+    } catch {
+      // The lock works without the cover, and the next launch sets it again.
+    }
+  }
+
+  setCoverEnabled(settings.appLockEnabled);
   if (appLifecycle.getState() === 'active') {
     handleActive();
   }
@@ -59,7 +67,7 @@ export function startLockEffect(store: AppStore): Unsubscribe {
   const subscriptions = [
     store.subscribe(({ settings: { appLockEnabled } }, previousState) => {
       if (appLockEnabled !== previousState.settings.appLockEnabled) {
-        privacyCover.setEnabled(appLockEnabled);
+        setCoverEnabled(appLockEnabled);
       }
     }),
     // `inactive` does not lock: iOS reports it under every system prompt, and the privacy cover is up.

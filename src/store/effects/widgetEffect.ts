@@ -1,3 +1,4 @@
+import { withTimeout } from '../../platform/timeout';
 import type { Unsubscribe } from '../../platform/unsubscribe';
 import { createWidgetTimeline } from '../../services/widget/createWidgetTimeline';
 import { readLatestMood } from '../../services/widget/readLatestMood';
@@ -47,7 +48,8 @@ export function startWidgetEffect(store: AppStore): Unsubscribe {
     }
     isStale = false;
     try {
-      await storeTimeline(store.getState());
+      // A call that never settles would block every later refresh in the queue.
+      await withTimeout(storeTimeline(store.getState()));
     } catch {
       // The next change or lifecycle event retries.
       isStale = true;

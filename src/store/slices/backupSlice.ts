@@ -35,7 +35,11 @@ export const createBackupSlice: SliceCreator<BackupSlice, LockSlice> = (
       saveExport(get(), { format, date, localization }),
     );
     if (result === 'saved' && format === 'json') {
-      updateSettings({ lastExportDate: date });
+      try {
+        updateSettings({ lastExportDate: date });
+      } catch {
+        // The backup exists, so it is not reported as failed. Only its date is not shown.
+      }
     }
     return result;
   },

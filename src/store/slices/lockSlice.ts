@@ -3,6 +3,7 @@ import type {
   AuthenticationResult,
   EnrollmentResult,
 } from '../../platform/authenticator';
+import { withForegroundTimeout } from '../../platform/timeout';
 import type { SliceCreator } from './sliceCreator';
 import type { ToastSlice } from './toastSlice';
 
@@ -14,7 +15,10 @@ export interface LockSlice {
   /** True after an unlock attempt that ended in an error. A cancellation is not one. */
   hasUnlockFailed: boolean;
   lockSuspensionCount: number;
-  /** Runs a picker, prompt or share sheet, whose lifecycle changes must not lock the app. */
+  /**
+   * Runs a picker, prompt or share sheet, whose lifecycle changes must not lock the app.
+   * It rejects if `task` never settles, which would otherwise suspend the lock for good.
+   */
   runWithLockSuspended<Result>(task: () => Promise<Result>): Promise<Result>;
   /** Never rejects. Does nothing while a prompt is open. */
   unlockApp(): Promise<void>;
@@ -30,7 +34,7 @@ function isAccessGranted(result: AuthenticationResult): boolean {
 export const createLockSlice: SliceCreator<LockSlice, ToastSlice> = (
   set,
   get,
-  { adapters: { authenticator }, settings },
+  { adapters: { appLifecycle, authenticator }, settings },
 ) => {
   async function runPrompt<Result>(
     title: string,
@@ -81,7 +85,7 @@ export const createLockSlice: SliceCreator<LockSlice, ToastSlice> = (
     async runWithLockSuspended(task) {
       set({ lockSuspensionCount: get().lockSuspensionCount + 1 });
       try {
-        return await task();
+        return await withForegroundTimeout(task(), appLifecycle);
       } finally {
         set({ lockSuspensionCount: get().lockSuspensionCount - 1 });
       }
