@@ -1,5 +1,6 @@
 import { generatePDF } from 'react-native-html-to-pdf';
 import type { PdfRenderer } from '../pdfRenderer';
+import { withTimeout } from '../timeout';
 
 /** On iOS the library never settles if its web view fails to load. */
 export const PDF_TIMEOUT_MILLISECONDS = 30_000;
@@ -12,28 +13,17 @@ const IOS_PAGE_MARGIN = 28;
 
 export function createPdfRenderer(): PdfRenderer {
   return {
-    renderPdf: (html, { width, height }) =>
-      new Promise((resolve, reject) => {
-        const timeoutId = setTimeout(
-          () =>
-            reject(
-              new Error(
-                `generatePDF did not settle within ${PDF_TIMEOUT_MILLISECONDS} ms`,
-              ),
-            ),
-          PDF_TIMEOUT_MILLISECONDS,
-        );
-        // Without `directory`, the file goes to the temporary directory, which is not backed up.
-        generatePDF({
-          html,
-          width,
-          height,
-          padding: IOS_PAGE_MARGIN,
-          bgColor: PAPER_COLOR,
-          shouldPrintBackgrounds: true,
-        })
-          .then(result => resolve(result.filePath), reject)
-          .finally(() => clearTimeout(timeoutId));
-      }),
+    async renderPdf(html, { width, height }) {
+      // Without `directory`, the file goes to the temporary directory, which is not backed up.
+      const rendering = generatePDF({
+        html,
+        width,
+        height,
+        padding: IOS_PAGE_MARGIN,
+        bgColor: PAPER_COLOR,
+        shouldPrintBackgrounds: true,
+      });
+      return (await withTimeout(rendering, PDF_TIMEOUT_MILLISECONDS)).filePath;
+    },
   };
 }
