@@ -5,10 +5,14 @@ import {
   LONG_TASK_TIMEOUT_MILLISECONDS as LONG_TIMEOUT,
 } from '../../src/platform/timeout';
 import { readFixture } from '../support/readFixture';
-import { advanceTimers, screen } from '../support/renderApp';
+import {
+  advanceTimers,
+  dismissDateTimePicker,
+  screen,
+} from '../support/renderApp';
 import { renderWithSteps } from './renderWithSteps';
 
-// Jest fails a test that leaves a rejection unhandled. Each feature's own tests cover cancellation.
+// Jest fails a test that leaves a rejection unhandled. The feature tests cover the other cancellations.
 
 const BACKUP_FILE = { name: 'backup', content: readFixture('backup-v1.json') };
 const RECOVERY_TITLE = 'Your diary couldn’t be opened';
@@ -173,6 +177,22 @@ test('time spent in another app does not time out a share', async () => {
   await advanceTimers(LONG_TIMEOUT);
   await returnToForeground();
   expect(screen.queryByText(/couldn’t be shared/)).toBeNull();
+});
+
+test('a cancelled document picker leaves the import at its first step', async () => {
+  const { press } = await renderWithSteps();
+  await press(...IMPORT);
+  expect(screen.getByRole('button', { name: 'Choose a file' })).toBeEnabled();
+});
+
+test('a dismissed date picker keeps the date', async () => {
+  const { press, readDiary } = await renderWithSteps();
+  await press(/^Angry,/, 'Add note', /^Date/);
+  await dismissDateTimePicker();
+  await press('Save');
+  expect((await readDiary()).moodEntries).toMatchObject([
+    { date: '2027-03-21' },
+  ]);
 });
 
 test('system settings that do not open are reported', async () => {
