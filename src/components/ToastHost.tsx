@@ -62,13 +62,14 @@ function ToastView({ toast }: { toast: Toast }) {
     ...(toast.actions ?? []),
     ...(isScreenReaderEnabled ? [dismissAction] : []),
   ];
+  const positionStyle = toast.position === 'top' ? { top: insets.top + spacing.sm } : { bottom: insets.bottom + BOTTOM_OFFSET };
   const translateY = progress.interpolate({
     inputRange: [0, 1],
     outputRange: [10, 0],
   });
 
   return (
-    <View style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View style={[styles.host, positionStyle]}>
       <Animated.View
         style={[
           styles.toast,

@@ -7,6 +7,8 @@ export const JOURNAL_TABLES = [
   'moodEntries',
   'symptomEntries',
   'dayNotes',
+  'symptomFreeDays',
+  'checkInRatings',
 ] as const;
 type JournalTable = (typeof JOURNAL_TABLES)[number];
 
@@ -52,10 +54,13 @@ function createConditions({ searchInput, filter }: JournalCriteria): {
     return { listed, shown: listed };
   }
   if (filter.type === 'all') {
+    const rowWithoutNote = isSearching ? undefined : ANY_ROW;
     const listed = {
       moodEntries: note,
       dayNotes: note,
-      symptomEntries: isSearching ? undefined : ANY_ROW,
+      symptomEntries: rowWithoutNote,
+      symptomFreeDays: rowWithoutNote,
+      checkInRatings: rowWithoutNote,
     };
     return { listed, shown: listed };
   }
@@ -130,6 +135,8 @@ export function createJournalQueries(connection: SqlConnection) {
           "severity = 'severe' DESC, severity = 'moderate' DESC, symptom",
         ),
         dayNote: dayNote?.text ?? null,
+        isSymptomFree: selectRows('symptomFreeDays', 'date', 'date').length > 0,
+        ratingCount: selectRows('checkInRatings', 'item', 'item').length,
       };
     },
   };

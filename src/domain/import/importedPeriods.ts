@@ -1,4 +1,4 @@
-import { sortPeriods } from '../cycle';
+import { MAX_BLEEDING_GAP_DAYS, sortPeriods } from '../cycle';
 import {
   countDays,
   getDaysBetween,
@@ -8,16 +8,13 @@ import {
 import { MAX_PERIOD_LENGTH } from '../model';
 import type { ImportedPeriod, SkippedItem, SkipReason } from './types';
 
-/** The most days without bleeding that one period can contain. */
-const MAX_GAP_DAYS = 2;
-
 export function groupBleedingDays(dates: readonly LocalDate[]): DateRange[] {
   const periods: DateRange[] = [];
   for (const date of [...dates].sort()) {
     const latestPeriod = periods[periods.length - 1];
     if (
       latestPeriod &&
-      getDaysBetween(latestPeriod.endDate, date) <= MAX_GAP_DAYS + 1
+      getDaysBetween(latestPeriod.endDate, date) <= MAX_BLEEDING_GAP_DAYS + 1
     ) {
       latestPeriod.endDate = date;
     } else {

@@ -23,4 +23,7 @@ export interface JournalDay {
   /** Most severe first. */
   symptomEntries: Pick<SymptomEntry, 'symptom' | 'severity'>[];
   dayNote: string | null;
+  isSymptomFree: boolean;
+  /** The number of check-in items that have a rating. */
+  ratingCount: number;
 }

@@ -17,10 +17,11 @@ export function useDeleteAll(): () => Promise<void> {
     };
     showToast(
       isComplete
-        ? { message: t('backup.deleteAll.deleted') }
+        ? { message: t('backup.deleteAll.deleted'), position: 'top' }
         : {
             message: t('backup.deleteAll.incomplete'),
             tone: 'error',
+            position: 'top',
             actions: [retryAction],
           },
     );
@@ -34,6 +35,7 @@ export function useDeleteAll(): () => Promise<void> {
       showToast({
         message: localization.t('backup.deleteAll.failed'),
         tone: 'error',
+        position: 'top',
       });
     }
   };

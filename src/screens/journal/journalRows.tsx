@@ -1,13 +1,17 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Sun from 'lucide-react-native/icons/sun';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import type { Icon } from '../../components/icon';
 import { IconTile } from '../../components/IconTile';
 import { SYMPTOM_ICONS } from '../../components/symptomIcons';
 import { Touchable } from '../../components/Touchable';
 import { addDays, type LocalDate } from '../../domain/date';
 import type { JournalDay } from '../../domain/journal';
+import { CHECK_IN_ITEMS } from '../../domain/model';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useCycleStatus } from '../../hooks/useCycleStatus';
 import { useDayTitle } from '../../hooks/useDayTitle';
@@ -55,6 +59,29 @@ export function DayHeaderRow({
   );
 }
 
+interface EntryRowProps extends RowProps {
+  icon: Icon;
+  label: string;
+  detail?: string;
+  detailLineCount?: number;
+}
+
+function EntryRow({ icon, label, detail, detailLineCount, onPress }: EntryRowProps) {
+  const { colors } = useTheme();
+  return (
+    <Touchable onPress={onPress} style={styles.entry}>
+      <IconTile icon={icon} color={colors.textMuted} backgroundColor={colors.surfaceMuted} />
+      <View style={styles.entryText}>
+        <AppText variant="label">{label}</AppText>
+        {detail !== undefined && (
+        <AppText variant="footnote" color="textMuted" numberOfLines={detailLineCount}>
+          {detail}
+        </AppText>)}
+      </View>
+    </Touchable>
+  );
+}
+
 interface DayNoteRowProps extends RowProps {
   text: string;
   isExpanded: boolean;
@@ -62,26 +89,21 @@ interface DayNoteRowProps extends RowProps {
 
 export function DayNoteRow({ text, isExpanded, onPress }: DayNoteRowProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   return (
-    <Touchable onPress={onPress} style={styles.note}>
-      <IconTile
-        icon={NotebookPen}
-        color={colors.textMuted}
-        backgroundColor={colors.surfaceMuted}
-      />
-      <View style={styles.fill}>
-        <AppText variant="label">{t('entries.dayNote.title')}</AppText>
-        <AppText
-          variant="footnote"
-          color="textMuted"
-          numberOfLines={isExpanded ? undefined : COLLAPSED_NOTE_LINE_COUNT}
-        >
-          {text}
-        </AppText>
-      </View>
-    </Touchable>
+    <EntryRow icon={NotebookPen} label={t('entries.dayNote.title')} detail={text} detailLineCount={isExpanded ? undefined : COLLAPSED_NOTE_LINE_COUNT} onPress={onPress} />
   );
+}
+
+export function CheckInSummaryRow({ ratingCount, onPress }: RowProps & { ratingCount: number }) {
+  const { t } = useTranslation();
+  return (
+    <EntryRow icon={ClipboardCheck} label={t('checkIn.title')} detail={t('checkIn.progress', { ratedCount: ratingCount, itemCount: CHECK_IN_ITEMS.length })} onPress={onPress} />
+  );
+}
+
+export function SymptomFreeRow({ onPress }: RowProps) {
+  const { t } = useTranslation();
+  return <EntryRow icon={Sun} label={t('entries.symptoms.noneThatDay')} onPress={onPress} />;
 }
 
 interface SymptomRowProps extends RowProps {
@@ -135,7 +157,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.xs,
   },
-  note: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.sm },
+  entry: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.sm },
+ entryText: { flex: 1, justifyContent: 'center' },
   symptoms: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

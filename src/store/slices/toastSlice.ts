@@ -8,6 +8,8 @@ export interface ToastAction {
 export interface Toast {
   message: string;
   tone?: 'success' | 'error';
+  /** `top` is for a screen whose buttons a toast at the bottom would cover. */
+  position?: 'top' | 'bottom';
   actions?: ToastAction[];
 }
 
