@@ -24,6 +24,16 @@ describe('openDatabase', () => {
     ]);
   });
 
+  it('keeps temporary tables in memory', async () => {
+    const { sqlDriver } = await createFreshInstall();
+    const connection = sqlDriver.openDatabase(DATABASE_FILE_NAME);
+    connection.execute('PRAGMA temp_store = FILE');
+    openDatabase({ openDatabase: () => connection });
+    expect(connection.execute('PRAGMA temp_store')).toEqual([
+      { temp_store: 2 },
+    ]);
+  });
+
   it('creates only STRICT tables', async () => {
     const { sqlDriver } = await createFreshInstall();
     openDatabase(sqlDriver).close();

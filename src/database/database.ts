@@ -59,6 +59,9 @@ export function openDatabase(
     // Without it, deleted notes stay readable in the file. So they would in
     // WAL mode, which is why the default rollback journal is kept.
     connection.execute('PRAGMA secure_delete = ON');
+    // Android 12 and earlier give SQLite no temporary directory, so VACUUM and
+    // large sorts would fail with SQLITE_IOERR_GETTEMPPATH.
+    connection.execute('PRAGMA temp_store = MEMORY');
     migrateDatabase(connection);
     return createDatabase(connection);
   } catch (error) {
