@@ -29,6 +29,12 @@ const DATE_STYLES = {
 export type DateStyle = keyof typeof DATE_STYLES;
 type WeekdayStyle = Extract<DateStyle, `${string}Weekday`>;
 
+/**
+ * Pass these to every Intl call that takes `localeTag`. On Android, Hermes's default
+ * matcher resolves a tag without data of its own, such as ja-US, to the device's locale.
+ */
+export const LOCALE_OPTIONS = { localeMatcher: 'lookup' } as const;
+
 const REFERENCE_SUNDAY: LocalDate = '2023-01-01';
 
 export interface Formatter {
@@ -59,17 +65,23 @@ export function createFormatter(
 ): Formatter {
   const styles: Record<DateStyle | 'time', Intl.DateTimeFormatOptions> = {
     ...DATE_STYLES,
+    // With hour12, Hermes on iOS selects h11 in a 24-hour locale: noon becomes 0:00 PM.
     time: uses24HourClock
       ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
-      : { hour: 'numeric', minute: '2-digit', hour12: true },
+      : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
   };
   const getDateFormat = memoizeByKey(
     (style: keyof typeof styles) =>
-      new Intl.DateTimeFormat(localeTag, { ...styles[style], timeZone: 'UTC' }),
+      new Intl.DateTimeFormat(localeTag, {
+        ...LOCALE_OPTIONS,
+        ...styles[style],
+        timeZone: 'UTC',
+      }),
   );
   const getNumberFormat = memoizeByKey(
     (digitCount: number) =>
       new Intl.NumberFormat(localeTag, {
+        ...LOCALE_OPTIONS,
         minimumFractionDigits: digitCount,
         maximumFractionDigits: digitCount,
       }),

@@ -7,6 +7,7 @@ import { ChoiceRow, LinkRow } from '../../components/Row';
 import { DividedList } from '../../components/RowGroup';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
+import { LOCALE_OPTIONS } from '../../i18n/formatter';
 import { useSupportRegion } from './useSupportRegion';
 
 /** The ISO 3166-1 code for an unknown region. */
@@ -21,7 +22,9 @@ export function RegionRow() {
   const otherOption = { code: OTHER_REGION, name: t('help.otherRegion') };
   const options = Object.entries(t('help.regions', { returnObjects: true }))
     .map(([code, name]) => ({ code, name }))
-    .sort((first, second) => first.name.localeCompare(second.name, localeTag));
+    .sort((first, second) =>
+      first.name.localeCompare(second.name, localeTag, LOCALE_OPTIONS),
+    );
   const selectedOption =
     options.find(option => option.code === region) ?? otherOption;
 
