@@ -12,7 +12,11 @@ import {
   describePlatform,
 } from '../../../test/support/platforms';
 import { createAuthenticator } from './authenticator';
+import NativeKeyguardAndroid from './specs/NativeKeyguardAndroid';
 
+jest.mock('./specs/NativeKeyguardAndroid', () => ({
+  isDeviceSecure: jest.fn(),
+}));
 jest.mock('react-native-keychain', () => ({
   ...jest.requireActual('react-native-keychain/src/enums'),
   getGenericPassword: jest.fn(),
@@ -124,10 +128,47 @@ describePlatform('android', () => {
   });
 
   it('is unavailable after the screen lock is removed', async () => {
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(30);
     getGenericPassword.mockRejectedValue(
       createError(ERROR_CODE.AUTH_INVALIDATED),
     );
     setGenericPassword.mockResolvedValue(UNPROTECTED_RESULT);
     expect(await authenticator.authenticate(PROMPT)).toBe('unavailable');
+  });
+
+  describe('on API level 29 without usable biometrics', () => {
+    beforeEach(() => {
+      jest.spyOn(Platform, 'Version', 'get').mockReturnValue(29);
+      setGenericPassword.mockResolvedValue(UNPROTECTED_RESULT);
+      NativeKeyguardAndroid.isDeviceSecure.mockReturnValue(true);
+    });
+
+    it.each([ERROR_CODE.INTERNAL_ERROR, ERROR_CODE.STORAGE_ACCESS_ERROR])(
+      'fails after %s while the device has a screen lock',
+      async code => {
+        getGenericPassword.mockRejectedValue(createError(code));
+        expect(await authenticator.authenticate(PROMPT)).toBe('failed');
+      },
+    );
+
+    it('fails without a secret while the device has a screen lock', async () => {
+      getGenericPassword.mockResolvedValue(false);
+      expect(await authenticator.authenticate(PROMPT)).toBe('failed');
+    });
+
+    it('is unavailable after the screen lock is removed', async () => {
+      NativeKeyguardAndroid.isDeviceSecure.mockReturnValue(false);
+      getGenericPassword.mockRejectedValue(
+        createError(ERROR_CODE.INTERNAL_ERROR),
+      );
+      expect(await authenticator.authenticate(PROMPT)).toBe('unavailable');
+    });
+
+    it('is unavailable after the last fingerprint is removed', async () => {
+      getGenericPassword.mockRejectedValue(
+        createError(ERROR_CODE.BIOMETRIC_NOT_ENROLLED),
+      );
+      expect(await authenticator.authenticate(PROMPT)).toBe('unavailable');
+    });
   });
 });

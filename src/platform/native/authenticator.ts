@@ -15,6 +15,7 @@ import type {
   Authenticator,
   EnrollmentResult,
 } from '../authenticator';
+import NativeKeyguardAndroid from './specs/NativeKeyguardAndroid';
 
 const SERVICE = 'app.ebbnote.lock';
 /** The keychain has no plain authenticate call. The value is irrelevant: reading it prompts. */
@@ -44,12 +45,12 @@ function createOptions({ title, cancelLabel }: AuthenticationPrompt) {
   };
 }
 
-function readErrorCode(error: unknown): unknown {
+function getErrorCode(error: unknown): unknown {
   return (error as { code?: unknown } | null)?.code;
 }
 
 function toFailureResult(error: unknown): AuthenticationResult {
-  switch (readErrorCode(error)) {
+  switch (getErrorCode(error)) {
     case ERROR_CODE.AUTH_CANCELED:
       return 'cancelled';
     case ERROR_CODE.PASSCODE_NOT_SET:
@@ -94,22 +95,38 @@ async function enroll(prompt: AuthenticationPrompt): Promise<EnrollmentResult> {
   }
 }
 
+/**
+ * Before Android 11, an unavailable sensor also yields `biometricsRequired`, and must
+ * not unlock the app. Removing biometrics or the screen lock requires the passcode.
+ */
+function wereCredentialsRemoved(readErrorCode: unknown): boolean {
+  return (
+    readErrorCode === ERROR_CODE.BIOMETRIC_NOT_ENROLLED ||
+    NativeKeyguardAndroid?.isDeviceSecure() === false
+  );
+}
+
 async function authenticate(
   prompt: AuthenticationPrompt,
 ): Promise<AuthenticationResult> {
+  let readErrorCode: unknown;
   try {
     if (await canReadSecret(prompt)) {
       return 'authenticated';
     }
   } catch (error) {
-    if (!UNUSABLE_SECRET_CODES.includes(readErrorCode(error))) {
+    readErrorCode = getErrorCode(error);
+    if (!UNUSABLE_SECRET_CODES.includes(readErrorCode)) {
       return toFailureResult(error);
     }
   }
   // The secret is missing or unusable. Enrolling again either prompts or
   // establishes that the device has nothing to authenticate against.
   const result = await enroll(prompt);
-  return result === 'biometricsRequired' ? 'unavailable' : result;
+  if (result !== 'biometricsRequired') {
+    return result;
+  }
+  return wereCredentialsRemoved(readErrorCode) ? 'unavailable' : 'failed';
 }
 
 export function createAuthenticator(): Authenticator {
