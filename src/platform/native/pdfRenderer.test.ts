@@ -51,3 +51,11 @@ it('uses a patched library that does not log the HTML on Android', () => {
   );
   expect(source).not.toMatch(/Log\.\w\(.*\$(options|htmlString)/);
 });
+
+it('uses a patched library that converts on the main queue on iOS', () => {
+  const source = readFileSync(
+    'node_modules/react-native-html-to-pdf/ios/HtmlToPdf.mm',
+    'utf8',
+  );
+  expect(source).toMatch(/methodQueue \{\s+return dispatch_get_main_queue/);
+});
