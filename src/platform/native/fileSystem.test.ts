@@ -47,8 +47,10 @@ function setUpFileSystem(initialFiles = {}) {
     readDir: async directory => requirePaths(directory).map(path => ({ path })),
     unlink: async path => requirePaths(path).forEach(key => files.delete(key)),
     stat: async path => ({ size: files.get(path).length }),
-    readFile: async path => files.get(path),
-    writeFile: async (path, text) => files.set(path, text),
+    readFile: async (path, encoding) =>
+      Buffer.from(files.get(path)).toString(encoding),
+    writeFile: async (path, content, encoding) =>
+      files.set(path, Buffer.from(content, encoding).toString()),
     copyFile,
     moveFile: async (sourcePath, destinationPath) => {
       await copyFile(sourcePath, destinationPath);
@@ -120,6 +122,13 @@ describeEachPlatform(() => {
 });
 
 describePlatform('ios', () => {
+  it('skips the cache entries that belong to the system', async () => {
+    const systemFiles = { '/cache/Snapshots': '', '/tmp/com.apple.dyld': '' };
+    const { clearCaches, readFiles } = setUpFileSystem(systemFiles);
+    await clearCaches();
+    expect(readFiles()).toEqual(systemFiles);
+  });
+
   it('clears the temporary directory', async () => {
     const { clearCaches, readFiles } = setUpFileSystem({ '/tmp/a.pdf': '' });
     await clearCaches();

@@ -1,8 +1,12 @@
 import { Platform } from 'react-native';
 import RNFS from 'react-native-fs';
 import type { FileSystem } from '../fileSystem';
+import { decodeBase64Text, encodeBase64Text } from './base64Text';
 import { toFileUri } from './fileUri';
 import { PRIVATE_DIRECTORY_NAME } from './privateDirectory';
+
+/** iOS creates these among the app's caches, and can deny their removal. */
+const SYSTEM_CACHE_PATTERN = /\/(Snapshots|com\.apple\.[^/]+)$/;
 
 async function listFiles(directory: string): Promise<string[]> {
   if (!(await RNFS.exists(directory))) {
@@ -52,8 +56,10 @@ export function createFileSystem(): FileSystem {
     hasFile: path => RNFS.exists(path),
     listFiles,
     getFileSize: async path => (await RNFS.stat(path)).size,
-    readTextFile: path => RNFS.readFile(path, 'utf8'),
-    writeTextFile: (path, text) => RNFS.writeFile(path, text, 'utf8'),
+    readTextFile: async path =>
+      decodeBase64Text(await RNFS.readFile(path, 'base64')),
+    writeTextFile: async (path, text) =>
+      RNFS.writeFile(path, encodeBase64Text(text), 'base64'),
     async copyFile(sourcePath, destinationPath) {
       await prepareDestination(sourcePath, destinationPath);
       await RNFS.copyFile(sourcePath, destinationPath);
@@ -65,7 +71,10 @@ export function createFileSystem(): FileSystem {
     removePath,
     async clearCaches() {
       const paths = await Promise.all(listCacheDirectories().map(listFiles));
-      await Promise.all(paths.flat().map(removePath));
+      const appPaths = paths
+        .flat()
+        .filter(path => !SYSTEM_CACHE_PATTERN.test(path));
+      await Promise.all(appPaths.map(removePath));
     },
     getFileUri: toFileUri,
   };

@@ -25,9 +25,12 @@ describe('on Android', () => {
     Object.assign(RNFS, {
       exists: async path => files.has(path),
       unlink: async path => files.delete(path),
-      writeFile: async (path, text) => files.set(path, text),
-      readFile: async path =>
-        files.get(path) ?? Promise.reject(new Error(`ENOENT: ${path}`)),
+      writeFile: async (path, content, encoding) =>
+        files.set(path, Buffer.from(content, encoding).toString()),
+      readFile: async (path, encoding) =>
+        files.has(path)
+          ? Buffer.from(files.get(path)).toString(encoding)
+          : Promise.reject(new Error(`ENOENT: ${path}`)),
     });
   });
 

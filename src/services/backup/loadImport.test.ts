@@ -34,6 +34,14 @@ test('an oversized file with no reported size is refused', async () => {
   await expect(read()).rejects.toMatchObject({ code: 'fileTooLarge' });
 });
 
+test('a failure to clear the caches does not fail the read', async () => {
+  const { adapters, read } = await pickDocument({});
+  jest
+    .spyOn(adapters.fileSystem, 'clearCaches')
+    .mockRejectedValue(new Error('EPERM'));
+  expect(await read()).toBe('text');
+});
+
 test('a backup may exceed 50 MB', async () => {
   const { read } = await pickDocument({
     name: 'ebbnote-backup-2027-03-21 (1).json',
