@@ -14,6 +14,12 @@ test('lists every production dependency', () => {
   );
 });
 
+test('lists a native library under the license of its directory', () => {
+  expect(catalog.libraries).toContainEqual(
+    expect.objectContaining({ name: 'Hermes', license: 'MIT' }),
+  );
+});
+
 test.each(['jest', 'metro', 'typeorm'])('leaves out the tool %s', name => {
   expect(libraryNames).not.toContain(name);
 });

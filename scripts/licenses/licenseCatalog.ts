@@ -1,11 +1,13 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { listShippedPackages } from './shippedPackages';
 
 export const CATALOG_PATH = 'src/screens/about/licenseCatalog.json';
 
 const FONT_DIRECTORY = 'src/assets/fonts';
 const FONT_LICENSE_SUFFIX = '-OFL.txt';
+/** Holds `<SPDX identifier>/<library name>.txt` for code that Gradle or CocoaPods downloads. */
+const NATIVE_LICENSE_DIRECTORY = 'scripts/licenses/native';
 const LICENSE_FILE_PATTERN = /^licen[sc]e/i;
 const COPYRIGHT_PATTERN = /^(Copyright\s|All rights reserved)/;
 const TITLE_PATTERN =
@@ -44,6 +46,21 @@ function findLicenseFile(directory: string): string | null {
   return fileName ? join(directory, fileName) : null;
 }
 
+function listNativeLicenses(rootDirectory: string) {
+  const directory = join(rootDirectory, NATIVE_LICENSE_DIRECTORY);
+  return readdirSync(directory)
+    .sort()
+    .flatMap(license =>
+      readdirSync(join(directory, license))
+        .sort()
+        .map(fileName => ({
+          name: basename(fileName, '.txt'),
+          license,
+          path: join(directory, license, fileName),
+        })),
+    );
+}
+
 /** Each entry's `textIndex` points into `texts`, and is null if its package has no license file. */
 export function createLicenseCatalog(rootDirectory: string) {
   const texts: string[] = [];
@@ -72,7 +89,7 @@ export function createLicenseCatalog(rootDirectory: string) {
         join(fontDirectory, fileName),
       ),
     );
-  const libraries = listShippedPackages(rootDirectory).map(
+  const packages = listShippedPackages(rootDirectory).map(
     ({ name, license, directory }) =>
       createEntry(
         name,
@@ -80,5 +97,8 @@ export function createLicenseCatalog(rootDirectory: string) {
         findLicenseFile(join(rootDirectory, directory)),
       ),
   );
-  return { fonts, libraries, texts };
+  const nativeLibraries = listNativeLicenses(rootDirectory).map(
+    ({ name, license, path }) => createEntry(name, license, path),
+  );
+  return { fonts, libraries: [...packages, ...nativeLibraries], texts };
 }
