@@ -20,12 +20,16 @@ export function AppText({
 }: AppTextProps) {
   const { colors, getTextStyle } = useTheme();
   const colorName = useReadableTextColor(color);
+  const { lineHeight, ...fontStyle } = getTextStyle(variant, weight);
   return (
     <Text
       // The theme applies the system font scale, so that layouts can adapt to it too.
       allowFontScaling={false}
       style={[
-        getTextStyle(variant, weight),
+        fontStyle,
+        // A line height does not shrink with the font. If layout rounds the frame
+        // below it, no size fits and iOS draws the text at 4 points.
+        !textProps.adjustsFontSizeToFit && { lineHeight },
         { color: colors[colorName], textAlign: align },
         style,
       ]}
