@@ -50,8 +50,13 @@ test('the preview shows the notes that would be shared', async () => {
   expect(screen.getByText('private day note')).toBeOnTheScreen();
 });
 
-test('a deselected cycle is left out', async () => {
+test('cycles before the first entry are not chosen by default', async () => {
   const { shareHtml } = await renderReport();
+  expect(await shareHtml()).toContain('Feb 26, 2027 – Mar 21, 2027 · 1 cycle');
+});
+
+test('a deselected cycle is left out', async () => {
+  const { shareHtml } = await renderReport({ diary: {} });
   await pressControl(/^Cycles/);
   await pressControl(/Unfinished/, 'checkbox');
   await pressControl('Done');

@@ -1,11 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import type { Database } from '../../database/database';
 import type { Language } from '../../domain/model';
-import {
-  DEFAULT_REPORT_SPAN_COUNT,
-  getPageSize,
-  type ReportSpan,
-} from '../../domain/report';
+import { getPageSize, type ReportSpan } from '../../domain/report';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useDiaryQuery } from '../../hooks/useDiaryQuery';
@@ -14,7 +10,11 @@ import { useLocalization } from '../../hooks/useLocalization';
 import { loadLocalization } from '../../i18n/localization';
 import { shareTemporaryFile } from '../../services/fileSharing';
 import { createReportDocument } from '../../services/report/createReportDocument';
-import { readReport, REPORT_TABLES } from '../../services/report/readReport';
+import {
+  readDefaultSpans,
+  readReport,
+  REPORT_TABLES,
+} from '../../services/report/readReport';
 import { renderReportHtml } from '../../services/report/renderReportHtml';
 import { useCycleHistory } from './useReportSpans';
 
@@ -28,14 +28,19 @@ export function useReport(availableSpans: readonly ReportSpan[]) {
   const [includesNotes, setIncludesNotes] = useState(false);
   const [localization, setLocalization] = useState(appLocalization);
 
+  const defaultSpans = useDiaryQuery(
+    REPORT_TABLES,
+    useCallback(
+      (database: Database) => readDefaultSpans(database, availableSpans),
+      [availableSpans],
+    ),
+  );
   const spans = useMemo(() => {
     const chosenSpans = availableSpans.filter(({ range }) =>
       chosenStartDates.includes(range.startDate),
     );
-    return chosenSpans.length > 0
-      ? chosenSpans
-      : availableSpans.slice(-DEFAULT_REPORT_SPAN_COUNT);
-  }, [availableSpans, chosenStartDates]);
+    return chosenSpans.length > 0 ? chosenSpans : defaultSpans;
+  }, [availableSpans, chosenStartDates, defaultSpans]);
   const report = useDiaryQuery(
     REPORT_TABLES,
     useCallback(

@@ -7,12 +7,14 @@ import {
   getMaxRating,
   getOverlapSpan,
   isWindowComplete,
+  listLoggedDays,
   listPeriodWindows,
   PREMENSTRUAL_SPAN,
   type PeriodWindow,
 } from '../../domain/pattern';
 import {
   countLateRatings,
+  DEFAULT_REPORT_SPAN_COUNT,
   listReportNotes,
   type CycleHistory,
   type Report,
@@ -35,6 +37,18 @@ export interface ReportRequest extends CycleHistory {
   /** Oldest first. Never empty. */
   spans: readonly ReportSpan[];
   includesNotes: boolean;
+}
+
+/** Returns the latest spans from the first logged one on. Back-filled periods would read as poor logging. */
+export function readDefaultSpans(
+  database: Database,
+  availableSpans: readonly ReportSpan[],
+): ReportSpan[] {
+  const spans = availableSpans.slice(-DEFAULT_REPORT_SPAN_COUNT);
+  const firstLoggedIndex = spans.findIndex(({ range }) =>
+    listLoggedDays(readDailyValues(database, range)).includes(true),
+  );
+  return spans.slice(Math.max(0, firstLoggedIndex));
 }
 
 function readSection(
