@@ -62,7 +62,10 @@ function ToastView({ toast }: { toast: Toast }) {
     ...(toast.actions ?? []),
     ...(isScreenReaderEnabled ? [dismissAction] : []),
   ];
-  const positionStyle = toast.position === 'top' ? { top: insets.top + spacing.sm } : { bottom: insets.bottom + BOTTOM_OFFSET };
+  const positionStyle =
+    toast.position === 'top'
+      ? { top: insets.top + spacing.sm }
+      : { bottom: insets.bottom + BOTTOM_OFFSET };
   const translateY = progress.interpolate({
     inputRange: [0, 1],
     outputRange: [10, 0],

@@ -106,6 +106,8 @@ describe('readDay', () => {
         { symptom: 'cramps', severity: 'mild' },
       ],
       dayNote: 'Early night',
+      isSymptomFree: false,
+      ratingCount: 0,
     });
   });
 
@@ -114,6 +116,8 @@ describe('readDay', () => {
       moodEntries: [],
       symptomEntries: [],
       dayNote: 'Early night',
+      isSymptomFree: false,
+      ratingCount: 0,
     });
   });
 
@@ -122,6 +126,8 @@ describe('readDay', () => {
       moodEntries: [ANGRY_ENTRY],
       symptomEntries: [],
       dayNote: null,
+      isSymptomFree: false,
+      ratingCount: 0,
     });
   });
 
@@ -130,6 +136,8 @@ describe('readDay', () => {
       moodEntries: [ANGRY_ENTRY],
       symptomEntries: [{ symptom: 'cramps', severity: 'mild' }],
       dayNote: null,
+      isSymptomFree: false,
+      ratingCount: 0,
     });
   });
 });

@@ -247,3 +247,33 @@ describe('the journal', () => {
     expect(getList().props.data).toHaveLength(60);
   });
 });
+
+test('the calendar returns to the current month on a new day', async () => {
+  const { user, advanceTime } = await openCalendar();
+  await user.press(getButton('Previous month'));
+
+  await advanceTime(24 * 60 * 60 * 1000);
+
+  expect(screen.getByRole('heading', { name: 'March 2027' })).toBeVisible();
+});
+
+test.each([
+  ['No symptoms this day', { symptomFreeDays: [{ date: '2027-03-20' }] }],
+  [
+    '1 of 12 rated',
+    {
+      checkInRatings: [
+        {
+          date: '2027-03-20',
+          item: 'lowMood',
+          rating: 5,
+          enteredDate: '2027-03-20',
+        },
+      ],
+    },
+  ],
+])('the journal lists a day with only "%s"', async (expectedText, diary) => {
+  await openJournal({ diary });
+
+  expect(screen.getByText(expectedText)).toBeVisible();
+});

@@ -356,3 +356,24 @@ describe('Get help', () => {
     expect(adapters.links.openedUrls).toEqual(['tel:+447700900123']);
   });
 });
+
+describe('the toast', () => {
+  test('a press on its message dismisses it', async () => {
+    const { user } = await renderApp();
+    await user.press(getButton(/^Happy,/));
+
+    await user.press(screen.getByRole('status'));
+
+    expect(screen.queryByRole('status')).toBeNull();
+  });
+
+  test('is gone after the app was in the background', async () => {
+    const { user, sendToBackground, returnToForeground } = await renderApp();
+    await user.press(getButton(/^Happy,/));
+
+    await sendToBackground();
+    await returnToForeground();
+
+    expect(screen.queryByRole('status')).toBeNull();
+  });
+});

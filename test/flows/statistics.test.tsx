@@ -46,6 +46,31 @@ async function openPattern(diary = {}, now = undefined) {
 }
 
 describe('Statistics', () => {
+  test('a diary without periods shows happiness by week', async () => {
+    await openStatistics({
+      moodEntries: [2, 5].map(level =>
+        createMoodEntry({ date: '2027-03-21', kind: 'happiness', level }),
+      ),
+    });
+
+    expect(
+      screen.getByRole('img', {
+        name: 'Average happiness by week, from 1 to 5: 3.5 in the week of March 21.',
+      }),
+    ).toBeOnTheScreen();
+  });
+
+  test('Your pattern counts the days logged before the next period', async () => {
+    await openPattern({
+      periods,
+      symptomEntries: [createSymptomEntry({ date: '2027-03-20' })],
+    });
+
+    expect(
+      screen.getByRole('img', { name: 'Week before: 1 of 4' }),
+    ).toBeOnTheScreen();
+  });
+
   test('a range without entries has the empty state', async () => {
     const { user } = await openStatistics({
       symptomEntries: [createSymptomEntry({ date: '2027-02-21' })],

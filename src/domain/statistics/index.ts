@@ -1,4 +1,4 @@
-export * from './angerTrend';
+export * from './moodTrend';
 export * from './phaseTable';
 export * from './statisticsRange';
 export * from './symptomDays';

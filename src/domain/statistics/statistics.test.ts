@@ -5,7 +5,7 @@ import {
 import { createPeriods } from '../../../test/support/createPeriods';
 import { DEFAULT_CYCLE_OPTIONS } from '../cycle';
 import {
-  getAngerTrend,
+  getMoodTrend,
   getPhaseTable,
   getStatisticsRange,
   rankSymptomDays,
@@ -46,11 +46,11 @@ describe('the anger trend', () => {
 
   test('averages entries, not weeks, and rounds a half up', () => {
     // (1 + 1 + 2 + 3) / 4 = 1.75
-    expect(getAngerTrend(entries, range, MONDAY).average).toBe(1.8);
+    expect(getMoodTrend('anger', entries, range, MONDAY).average).toBe(1.8);
   });
 
   test('has a gap for a week without anger', () => {
-    expect(getAngerTrend(entries, range, MONDAY).weeks).toEqual([
+    expect(getMoodTrend('anger', entries, range, MONDAY).weeks).toEqual([
       { startDate: '2027-03-03', average: 1.3 },
       { startDate: '2027-03-08', average: null },
       { startDate: '2027-03-15', average: 3 },
@@ -59,13 +59,15 @@ describe('the anger trend', () => {
 
   test('follows the first weekday', () => {
     expect(
-      getAngerTrend(entries, range, SUNDAY).weeks.map(week => week.average),
+      getMoodTrend('anger', entries, range, SUNDAY).weeks.map(
+        week => week.average,
+      ),
     ).toEqual([1, 2, null, 3]);
   });
 
   test('is absent with only happiness entries', () => {
     expect(
-      getAngerTrend([createHappiness('2027-03-10', 5)], range, MONDAY),
+      getMoodTrend('anger', [createHappiness('2027-03-10', 5)], range, MONDAY),
     ).toBeNull();
   });
 });

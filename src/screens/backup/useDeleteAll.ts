@@ -35,7 +35,6 @@ export function useDeleteAll(): () => Promise<void> {
       showToast({
         message: localization.t('backup.deleteAll.failed'),
         tone: 'error',
-        position: 'top',
       });
     }
   };

@@ -10,7 +10,13 @@ import type { LocalDate } from '../../domain/date';
 import type { JournalCriteria } from '../../domain/journal';
 import { useDiaryQuery } from '../../hooks/useDiaryQuery';
 import { spacing } from '../../theme';
-import { CheckInSummaryRow, DayHeaderRow, DayNoteRow, SymptomFreeRow, SymptomRow } from './journalRows';
+import {
+  CheckInSummaryRow,
+  DayHeaderRow,
+  DayNoteRow,
+  SymptomFreeRow,
+  SymptomRow,
+} from './journalRows';
 
 interface JournalDayCardProps {
   date: LocalDate;
@@ -24,10 +30,8 @@ export const JournalDayCard = memo(
       (database: Database) => database.journal.readDay(date, criteria),
       [criteria, date],
     );
-    const { moodEntries, symptomEntries, dayNote, isSymptomFree, ratingCount } = useDiaryQuery(
-      JOURNAL_TABLES,
-      readDay,
-    );
+    const { moodEntries, symptomEntries, dayNote, isSymptomFree, ratingCount } =
+      useDiaryQuery(JOURNAL_TABLES, readDay);
     const openDay = () => navigation.navigate('DayDetail', { date });
 
     return (
@@ -51,8 +55,13 @@ export const JournalDayCard = memo(
               onPress={() => navigation.navigate('DayNoteEditor', { date })}
             />
           )}
-          {ratingCount > 0 && (<CheckInSummaryRow ratingCount={ratingCount} onPress={() => navigation.navigate('CheckIn', { date })} />)}
-{isSymptomFree && <SymptomFreeRow onPress={openDay} />}
+          {ratingCount > 0 && (
+            <CheckInSummaryRow
+              ratingCount={ratingCount}
+              onPress={() => navigation.navigate('CheckIn', { date })}
+            />
+          )}
+          {isSymptomFree && <SymptomFreeRow onPress={openDay} />}
           {symptomEntries.length > 0 && (
             <SymptomRow entries={symptomEntries} onPress={openDay} />
           )}

@@ -66,17 +66,32 @@ interface EntryRowProps extends RowProps {
   detailLineCount?: number;
 }
 
-function EntryRow({ icon, label, detail, detailLineCount, onPress }: EntryRowProps) {
+function EntryRow({
+  icon,
+  label,
+  detail,
+  detailLineCount,
+  onPress,
+}: EntryRowProps) {
   const { colors } = useTheme();
   return (
     <Touchable onPress={onPress} style={styles.entry}>
-      <IconTile icon={icon} color={colors.textMuted} backgroundColor={colors.surfaceMuted} />
+      <IconTile
+        icon={icon}
+        color={colors.textMuted}
+        backgroundColor={colors.surfaceMuted}
+      />
       <View style={styles.entryText}>
         <AppText variant="label">{label}</AppText>
         {detail !== undefined && (
-        <AppText variant="footnote" color="textMuted" numberOfLines={detailLineCount}>
-          {detail}
-        </AppText>)}
+          <AppText
+            variant="footnote"
+            color="textMuted"
+            numberOfLines={detailLineCount}
+          >
+            {detail}
+          </AppText>
+        )}
       </View>
     </Touchable>
   );
@@ -90,20 +105,43 @@ interface DayNoteRowProps extends RowProps {
 export function DayNoteRow({ text, isExpanded, onPress }: DayNoteRowProps) {
   const { t } = useTranslation();
   return (
-    <EntryRow icon={NotebookPen} label={t('entries.dayNote.title')} detail={text} detailLineCount={isExpanded ? undefined : COLLAPSED_NOTE_LINE_COUNT} onPress={onPress} />
+    <EntryRow
+      icon={NotebookPen}
+      label={t('entries.dayNote.title')}
+      detail={text}
+      detailLineCount={isExpanded ? undefined : COLLAPSED_NOTE_LINE_COUNT}
+      onPress={onPress}
+    />
   );
 }
 
-export function CheckInSummaryRow({ ratingCount, onPress }: RowProps & { ratingCount: number }) {
+export function CheckInSummaryRow({
+  ratingCount,
+  onPress,
+}: RowProps & { ratingCount: number }) {
   const { t } = useTranslation();
   return (
-    <EntryRow icon={ClipboardCheck} label={t('checkIn.title')} detail={t('checkIn.progress', { ratedCount: ratingCount, itemCount: CHECK_IN_ITEMS.length })} onPress={onPress} />
+    <EntryRow
+      icon={ClipboardCheck}
+      label={t('checkIn.title')}
+      detail={t('checkIn.progress', {
+        ratedCount: ratingCount,
+        itemCount: CHECK_IN_ITEMS.length,
+      })}
+      onPress={onPress}
+    />
   );
 }
 
 export function SymptomFreeRow({ onPress }: RowProps) {
   const { t } = useTranslation();
-  return <EntryRow icon={Sun} label={t('entries.symptoms.noneThatDay')} onPress={onPress} />;
+  return (
+    <EntryRow
+      icon={Sun}
+      label={t('entries.symptoms.noneThatDay')}
+      onPress={onPress}
+    />
+  );
 }
 
 interface SymptomRowProps extends RowProps {
@@ -158,7 +196,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   entry: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.sm },
- entryText: { flex: 1, justifyContent: 'center' },
+  entryText: { flex: 1, justifyContent: 'center' },
   symptoms: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

@@ -16,7 +16,7 @@ import {
 import { useLocalization } from '../../hooks/useLocalization';
 import { usePatternOverview } from '../../hooks/usePatternOverview';
 import { describeVerdict } from '../../i18n/patternText';
-import { AngerTrendCard } from './AngerTrendCard';
+import { MoodTrendCard } from './MoodTrendCard';
 import { PhaseTableCard } from './PhaseTableCard';
 import { SymptomDaysCard } from './SymptomDaysCard';
 import { useStatistics } from './useStatistics';
@@ -63,10 +63,11 @@ function RangeStatistics({ monthCount }: { monthCount: RangeMonthCount }) {
     );
   }
 
-  const { angerTrend, symptomDays, phaseTable } = statistics;
+  const { angerTrend, happinessTrend, symptomDays, phaseTable } = statistics;
   return (
     <>
-      {angerTrend && <AngerTrendCard trend={angerTrend} />}
+      {angerTrend && <MoodTrendCard trend={angerTrend} />}
+      {happinessTrend && <MoodTrendCard trend={happinessTrend} />}
       {symptomDays.length > 0 && <SymptomDaysCard symptomDays={symptomDays} />}
       <PhaseTableCard table={phaseTable} />
     </>

@@ -3,7 +3,7 @@ import type { Database } from '../../database/database';
 import { isTrackingPaused } from '../../domain/cycle';
 import type { TableName } from '../../domain/model';
 import {
-  getAngerTrend,
+  getMoodTrend,
   getPhaseTable,
   getStatisticsRange,
   rankSymptomDays,
@@ -35,12 +35,18 @@ export function useStatistics(monthCount: RangeMonthCount) {
         return null;
       }
       const entries = { moodEntries, symptomEntries };
+      const phaseTable = isTrackingPaused(currentDate, options)
+        ? null
+        : getPhaseTable(entries, periods, range, options);
+      const hasPhases = phaseTable !== null && phaseTable.rows.length > 0;
       return {
-        angerTrend: getAngerTrend(moodEntries, range, firstWeekday),
-        symptomDays: rankSymptomDays(symptomEntries),
-        phaseTable: isTrackingPaused(currentDate, options)
+        angerTrend: getMoodTrend('anger', moodEntries, range, firstWeekday),
+        // Without phases, no other card shows happiness.
+        happinessTrend: hasPhases
           ? null
-          : getPhaseTable(entries, periods, range, options),
+          : getMoodTrend('happiness', moodEntries, range, firstWeekday),
+        symptomDays: rankSymptomDays(symptomEntries),
+        phaseTable,
       };
     },
     [currentDate, firstWeekday, monthCount, options, periods],

@@ -95,7 +95,9 @@ export function PeriodControls({ status }: { status: CycleStatus }) {
   const currentAction = getCurrentPeriodAction(periods, currentDate);
   const { labelKey, icon } = PERIOD_BUTTONS[currentAction.type];
   const isProminent =
-    currentAction.type === 'start' && isPeriodDue(status, currentDate);
+    currentAction.type === 'start' &&
+    status.noPredictionReason !== 'paused' &&
+    isPeriodDue(status, currentDate);
   return (
     <>
       <View style={styles.buttons}>

@@ -2,14 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import type { AngerTrend } from '../../domain/statistics';
+import type { MoodTrend } from '../../domain/statistics';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useTheme } from '../../hooks/useTheme';
 import { spacing } from '../../theme';
-import { AngerLineChart, LINE_CHART_HEIGHT } from './AngerLineChart';
+import { MoodLineChart, LINE_CHART_HEIGHT } from './MoodLineChart';
 import { ChartFrame } from './ChartFrame';
 
-export function AngerTrendCard({ trend }: { trend: AngerTrend }) {
+export function MoodTrendCard({ trend }: { trend: MoodTrend }) {
+  const { kind } = trend;
   const { t } = useTranslation();
   const { formatDate, formatDecimal } = useLocalization();
   const { getTextStyle } = useTheme();
@@ -17,7 +18,7 @@ export function AngerTrendCard({ trend }: { trend: AngerTrend }) {
   const weekSummaries = trend.weeks.flatMap(({ startDate, average }) =>
     average === null
       ? []
-      : t('statistics.anger.week', {
+      : t(`statistics.${kind}.week`, {
           date: formatDate(startDate, 'dayMonth'),
           average: formatDecimal(average),
         }),
@@ -30,24 +31,26 @@ export function AngerTrendCard({ trend }: { trend: AngerTrend }) {
         {formatDecimal(trend.average)}
       </AppText>
       <AppText variant="footnote" color="textMuted">
-        {t('statistics.anger.average')}
+        {t(`statistics.${kind}.average`)}
       </AppText>
     </View>
   );
 
   return (
-    <Card title={t('statistics.anger.title')} accessory={averageLabel}>
+    <Card title={t(`statistics.${kind}.title`)} accessory={averageLabel}>
       <ChartFrame
-        summary={t('statistics.anger.summary', {
+        summary={t(`statistics.${kind}.summary`, {
           weeks: weekSummaries.join(t('common.listSeparator')),
         })}
         height={LINE_CHART_HEIGHT + getTextStyle('caption').lineHeight}
       >
-        <AngerLineChart weeks={trend.weeks} />
+        <MoodLineChart trend={trend} />
       </ChartFrame>
       <AppText variant="footnote" color="textMuted">
         {t(
-          hasGaps ? 'statistics.anger.scaleWithGaps' : 'statistics.anger.scale',
+          hasGaps
+            ? `statistics.${kind}.scaleWithGaps`
+            : `statistics.${kind}.scale`,
         )}
       </AppText>
     </Card>

@@ -7,44 +7,46 @@ import {
   type LocalDate,
   type Weekday,
 } from '../date';
-import type { MoodEntry } from '../model';
+import type { MoodEntry, MoodKind } from '../model';
 import { getAverageLevel } from './averageLevel';
 
-export interface AngerWeek {
+export interface MoodWeek {
   /** The first day of the calendar week that is inside the range. */
   startDate: LocalDate;
-  /** Null for a week without an anger entry. */
+  /** Null for a week without an entry. */
   average: number | null;
 }
 
-export interface AngerTrend {
+export interface MoodTrend {
+  kind: MoodKind;
   /** The mean over entries, not over weeks. */
   average: number;
-  weeks: AngerWeek[];
+  weeks: MoodWeek[];
 }
 
-/** `moodEntries` must lie inside `range`. Returns null without an anger entry. */
-export function getAngerTrend(
+/** `moodEntries` must lie inside `range`. Returns null without an entry of `kind`. */
+export function getMoodTrend(
+  kind: MoodKind,
   moodEntries: readonly MoodEntry[],
   range: DateRange,
   firstWeekday: Weekday,
-): AngerTrend | null {
-  const angerEntries = moodEntries.filter(({ kind }) => kind === 'anger');
-  const average = getAverageLevel(angerEntries, 'anger');
+): MoodTrend | null {
+  const entries = moodEntries.filter(entry => entry.kind === kind);
+  const average = getAverageLevel(entries, kind);
   if (average === null) {
     return null;
   }
 
-  const weeks: AngerWeek[] = [];
+  const weeks: MoodWeek[] = [];
   let weekStart = getWeekStart(range.startDate, firstWeekday);
   while (weekStart <= range.endDate) {
     const startDate = getLaterDate(weekStart, range.startDate);
     const nextWeekStart = addDays(weekStart, DAYS_PER_WEEK);
-    const weekEntries = angerEntries.filter(
+    const weekEntries = entries.filter(
       ({ date }) => date >= startDate && date < nextWeekStart,
     );
-    weeks.push({ startDate, average: getAverageLevel(weekEntries, 'anger') });
+    weeks.push({ startDate, average: getAverageLevel(weekEntries, kind) });
     weekStart = nextWeekStart;
   }
-  return { average, weeks };
+  return { kind, average, weeks };
 }

@@ -2,18 +2,17 @@ import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import Svg, { Line, Path } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
-import type { AngerWeek } from '../../domain/statistics';
+import { getMaxMoodLevel, MOOD_NAMES, type MoodKind } from '../../domain/model';
+import type { MoodTrend, MoodWeek } from '../../domain/statistics';
 import { useCardContentWidth } from '../../hooks/useCardContentWidth';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useTheme } from '../../hooks/useTheme';
 
 const MIN_LEVEL = 1;
-const MAX_LEVEL = 3;
-const LEVELS = [MIN_LEVEL, 2, MAX_LEVEL];
-/** Below the lowest level, because gifted-charts clips a point on its baseline. */
-const BASELINE_LEVEL = 0.75;
-const LEVEL_STEP_HEIGHT = 48;
-const PLOT_HEIGHT = (MAX_LEVEL - BASELINE_LEVEL) * LEVEL_STEP_HEIGHT;
+/** From the lowest level to the highest. */
+const SCALE_HEIGHT = 96;
+/** Extends below the lowest level, because gifted-charts clips a point on its baseline. */
+const PLOT_HEIGHT = SCALE_HEIGHT + 12;
 /** Room for a point at the highest level. gifted-charts draws 1 point above its `yAxisExtraHeight`. */
 const PLOT_TOP = 9;
 const PLOT_INSET = 8;
@@ -23,12 +22,15 @@ const AXIS_WIDTH = 18;
 /** The height without the date labels. */
 export const LINE_CHART_HEIGHT = PLOT_TOP + PLOT_HEIGHT;
 
-function getLevelY(level: number): number {
-  return PLOT_TOP + (MAX_LEVEL - level) * LEVEL_STEP_HEIGHT;
+function getLevelY(level: number, kind: MoodKind): number {
+  const maxLevel = getMaxMoodLevel(kind);
+  return (
+    PLOT_TOP + ((maxLevel - level) / (maxLevel - MIN_LEVEL)) * SCALE_HEIGHT
+  );
 }
 
 /** gifted-charts' own area slopes across a week without a value, which would read as data. */
-function createAreaPath(weeks: readonly AngerWeek[], pointSpacing: number) {
+function createAreaPath({ kind, weeks }: MoodTrend, pointSpacing: number) {
   return weeks
     .map(({ average }, index) => {
       const nextAverage = weeks[index + 1]?.average ?? null;
@@ -36,14 +38,14 @@ function createAreaPath(weeks: readonly AngerWeek[], pointSpacing: number) {
         return '';
       }
       const x = PLOT_INSET + index * pointSpacing;
-      const baseY = getLevelY(MIN_LEVEL);
-      return `M${x} ${baseY}V${getLevelY(average)}L${x + pointSpacing} ${getLevelY(nextAverage)}V${baseY}Z`;
+      const baseY = getLevelY(MIN_LEVEL, kind);
+      return `M${x} ${baseY}V${getLevelY(average, kind)}L${x + pointSpacing} ${getLevelY(nextAverage, kind)}V${baseY}Z`;
     })
     .join('');
 }
 
 interface WeekLabelsProps {
-  weeks: readonly AngerWeek[];
+  weeks: readonly MoodWeek[];
   pointSpacing: number;
 }
 
@@ -80,23 +82,29 @@ function WeekLabels({ weeks, pointSpacing }: WeekLabelsProps) {
 }
 
 /** The axes are ordinary text, because the library's labels follow neither the theme's fonts nor its text scale. */
-export function AngerLineChart({ weeks }: { weeks: readonly AngerWeek[] }) {
+export function MoodLineChart({ trend }: { trend: MoodTrend }) {
+  const { kind, weeks } = trend;
   const width = useCardContentWidth();
   const { formatInteger } = useLocalization();
   const { colors, fontScale, getTextStyle } = useTheme();
   const { lineHeight } = getTextStyle('caption');
+  const color = kind === 'anger' ? colors.anger2 : colors.happiness;
+  const levels = MOOD_NAMES[kind].map((_name, index) => MIN_LEVEL + index);
   const axisWidth = AXIS_WIDTH * fontScale;
   const plotWidth = width - axisWidth;
   const pointSpacing = (plotWidth - 2 * PLOT_INSET) / (weeks.length - 1);
 
   return (
     <>
-      {LEVELS.map(level => (
+      {levels.map(level => (
         <AppText
           key={level}
           variant="caption"
           color="textMuted"
-          style={[styles.overlay, { top: getLevelY(level) - lineHeight / 2 }]}
+          style={[
+            styles.overlay,
+            { top: getLevelY(level, kind) - lineHeight / 2 },
+          ]}
         >
           {formatInteger(level)}
         </AppText>
@@ -107,30 +115,41 @@ export function AngerLineChart({ weeks }: { weeks: readonly AngerWeek[] }) {
           height={LINE_CHART_HEIGHT}
           style={styles.overlay}
         >
-          {LEVELS.map(getLevelY).map(y => (
-            <Line key={y} x2={plotWidth} y1={y} y2={y} stroke={colors.border} />
-          ))}
+          {levels
+            .map(level => getLevelY(level, kind))
+            .map(y => (
+              <Line
+                key={y}
+                x2={plotWidth}
+                y1={y}
+                y2={y}
+                stroke={colors.border}
+              />
+            ))}
           <Path
-            d={createAreaPath(weeks, pointSpacing)}
-            fill={colors.anger2}
+            d={createAreaPath(trend, pointSpacing)}
+            fill={color}
             opacity={0.13}
           />
         </Svg>
         <LineChart
           data={weeks.map(({ average }) => ({
-            value: average === null ? undefined : average - BASELINE_LEVEL,
+            value:
+              average === null
+                ? undefined
+                : LINE_CHART_HEIGHT - getLevelY(average, kind),
           }))}
           interpolateMissingValues={false}
           width={plotWidth}
           height={PLOT_HEIGHT}
-          maxValue={MAX_LEVEL - BASELINE_LEVEL}
+          maxValue={PLOT_HEIGHT}
           noOfSections={1}
           spacing={pointSpacing}
           initialSpacing={PLOT_INSET}
           endSpacing={0}
-          color={colors.anger2}
+          color={color}
           thickness={2.5}
-          dataPointsColor={colors.anger2}
+          dataPointsColor={color}
           dataPointsRadius={POINT_RADIUS}
           hideAxesAndRules
           yAxisLabelWidth={0}
