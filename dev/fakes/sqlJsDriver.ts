@@ -29,6 +29,23 @@ function toBoundValue(value: SqlValue | undefined, index: number): SqlValue {
   return typeof value === 'string' ? (value.split('\0')[0] ?? '') : value;
 }
 
+/** Decodes the column names once. `getAsObject` decodes them for every row. */
+function readRows(statement: Statement): SqlRow[] {
+  const columnNames = statement.getColumnNames();
+  const rows: SqlRow[] = [];
+  try {
+    while (statement.step()) {
+      const values = statement.get();
+      const row: Record<string, unknown> = {};
+      columnNames.forEach((name, index) => (row[name] = values[index]));
+      rows.push(row as SqlRow);
+    }
+  } finally {
+    statement.reset();
+  }
+  return rows;
+}
+
 function openConnection(
   sqlJs: SqlJsStatic,
   disk: FakeDisk,
@@ -41,6 +58,8 @@ function openConnection(
   let bytes = file.getBytes();
   let hasUnexportedWrites = false;
   const database = new sqlJs.Database(Uint8Array.from(bytes));
+  // sql.js emulates a file lock in JavaScript, which takes longer than most queries.
+  database.run('PRAGMA locking_mode = EXCLUSIVE');
   const statements = new Map<string, Statement>();
 
   // export() throws for a corrupt file, which must stay readable as it is.
@@ -63,14 +82,7 @@ function openConnection(
       const statement = statements.get(sql) ?? database.prepare(sql);
       statements.set(sql, statement);
       statement.bind(parameters.map(toBoundValue));
-      const rows: SqlRow[] = [];
-      try {
-        while (statement.step()) {
-          rows.push(statement.getAsObject() as SqlRow);
-        }
-      } finally {
-        statement.reset();
-      }
+      const rows = readRows(statement);
       if (isWrite) {
         hasUnexportedWrites = true;
         disk.notifyChange();
