@@ -16,7 +16,13 @@ export function getHermesExecutable(packagePath: string, name: string): string {
   if (!binaryDirectory) {
     throw new Error(`${packagePath} has no binary for ${process.platform}`);
   }
-  return join(PROJECT_DIRECTORY, 'node_modules', packagePath, binaryDirectory, name);
+  return join(
+    PROJECT_DIRECTORY,
+    'node_modules',
+    packagePath,
+    binaryDirectory,
+    name,
+  );
 }
 
 function runCommand(executablePath: string, args: string[]): void {
@@ -27,7 +33,11 @@ function runCommand(executablePath: string, args: string[]): void {
 }
 
 /** The phone builds leave minification to the Hermes compiler. */
-export function writeBundle(platform: string, bundlePath: string, { entryFile = 'index.js', isMinified = false } = {}): void {
+export function writeBundle(
+  platform: string,
+  bundlePath: string,
+  { entryFile = 'index.js', isMinified = false } = {},
+): void {
   runCommand(process.execPath, [
     join(PROJECT_DIRECTORY, 'node_modules/react-native/cli.js'),
     'bundle',
@@ -67,4 +77,3 @@ export function listSources(sourceMapPath: string): string[] {
       .join('/'),
   );
 }
-
