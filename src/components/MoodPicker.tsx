@@ -41,7 +41,13 @@ function MoodButton({ mood, isSelected, onPress }: MoodButtonProps) {
       style={[styles.button, { backgroundColor: getMoodTint(colors, mood) }]}
     >
       <MoodIcon mood={mood} />
-      <AppText variant="caption" weight="semibold" align="center">
+      <AppText
+        variant="caption"
+        weight="semibold"
+        align="center"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {name}
       </AppText>
       {isSelected && (

@@ -1,15 +1,26 @@
 import { useScrollToTop } from '@react-navigation/native';
 import {
   useEffect,
+  useMemo,
   useRef,
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ScrollView,
+} from 'react-native';
+import { useAccessibilityState } from '../hooks/useAccessibilityState';
 import { useAppStore } from '../hooks/useAppStore';
+import { useTheme } from '../hooks/useTheme';
 import { MIN_TOUCH_SIZE, spacing } from '../theme';
 import { AppText } from './AppText';
 import { ScreenFrame, type ScreenBodyProps } from './ScreenFrame';
+
+/** Below this width, times the font scale, a long date does not fit beside the actions. */
+const MIN_SIDE_BY_SIDE_WIDTH = 380;
 
 interface TabScreenProps extends ScreenBodyProps {
   title: string;
@@ -22,7 +33,15 @@ interface TabScreenProps extends ScreenBodyProps {
 function useTabScrollRef() {
   const scrollRef = useRef<ScrollView>(null);
   const currentDate = useAppStore(state => state.currentDate);
-  useScrollToTop(scrollRef);
+  const { isReduceMotionEnabled } = useAccessibilityState();
+  // Given the scroll view itself, the library would always animate.
+  useScrollToTop(
+    useMemo(() => {
+      const scrollToTop = () =>
+        scrollRef.current?.scrollTo({ y: 0, animated: !isReduceMotionEnabled });
+      return { current: { scrollToTop } };
+    }, [isReduceMotionEnabled]),
+  );
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [currentDate]);
@@ -37,20 +56,27 @@ export function TabScreen({
   ...frameProps
 }: PropsWithChildren<TabScreenProps>) {
   const scrollRef = useTabScrollRef();
+  const { width } = useWindowDimensions();
+  const { fontScale } = useTheme();
+  const isNarrow = width < MIN_SIDE_BY_SIDE_WIDTH * fontScale;
+  const eyebrowText = eyebrow !== undefined && (
+    <AppText variant="footnote" color="textMuted">
+      {eyebrow}
+    </AppText>
+  );
   const header = (
-    <View style={styles.header}>
-      <View style={styles.titles}>
-        {eyebrow !== undefined && (
-          <AppText variant="footnote" color="textMuted">
-            {eyebrow}
+    <>
+      {isNarrow && eyebrowText}
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          {!isNarrow && eyebrowText}
+          <AppText role="heading" variant="display">
+            {title}
           </AppText>
-        )}
-        <AppText role="heading" variant="display">
-          {title}
-        </AppText>
+        </View>
+        <View style={styles.actions}>{headerActions}</View>
       </View>
-      <View style={styles.actions}>{headerActions}</View>
-    </View>
+    </>
   );
   return <ScreenFrame header={header} scrollRef={scrollRef} {...frameProps} />;
 }

@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
 import type { CheckInItem } from '../../domain/model';
 import { useTheme } from '../../hooks/useTheme';
+import { useTouchOverhang } from '../../hooks/useTouchOverhang';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 
 const RATINGS = [1, 2, 3, 4, 5, 6] as const;
@@ -23,6 +24,7 @@ export const RatingScale = memo(function RatingButtons({
 }: RatingScaleProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const overhang = useTouchOverhang(RATINGS.length);
   const label = t(`common.checkInItems.${item}`);
   const selection = RATINGS.find(rating => rating === selectedRating);
   return (
@@ -40,7 +42,11 @@ export const RatingScale = memo(function RatingButtons({
       <AppText variant="footnote" color="textMuted">
         {t(`checkIn.descriptions.${item}`)}
       </AppText>
-      <View role="radiogroup" aria-label={label} style={styles.ratings}>
+      <View
+        role="radiogroup"
+        aria-label={label}
+        style={[styles.ratings, { marginHorizontal: -overhang }]}
+      >
         {RATINGS.map(rating => {
           const isSelected = rating === selection;
           return (
