@@ -6,6 +6,7 @@ import {
 } from 'react';
 import {
   KeyboardAvoidingView,
+  Pressable,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
@@ -63,7 +64,16 @@ export function BottomSheet({
     <Modal
       isVisible={isVisible}
       onBackButtonPress={onClose}
-      onBackdropPress={onClose}
+      // The library's own backdrop is an unnamed button, which TalkBack would focus first.
+      customBackdrop={
+        <Pressable
+          aria-hidden
+          accessible={false}
+          focusable={false}
+          onPress={onClose}
+          style={styles.backdrop}
+        />
+      }
       backdropOpacity={0.45}
       animationInTiming={duration}
       animationOutTiming={duration}
@@ -118,6 +128,7 @@ export function BottomSheet({
 }
 
 const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: 'black' },
   modal: { margin: 0, justifyContent: 'flex-end', alignItems: 'center' },
   sheet: {
     width: '100%',

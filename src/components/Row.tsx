@@ -116,12 +116,15 @@ interface ChoiceRowProps extends RowContentProps {
   isSelected: boolean;
   onPress(): void;
   role?: 'radio' | 'checkbox';
+  /** The language that VoiceOver pronounces the row in. */
+  accessibilityLanguage?: string;
 }
 
 export function ChoiceRow({
   isSelected,
   onPress,
   role = 'radio',
+  accessibilityLanguage,
   ...content
 }: ChoiceRowProps) {
   const { colors } = useTheme();
@@ -133,6 +136,7 @@ export function ChoiceRow({
   return (
     <Touchable
       role={role}
+      accessibilityLanguage={accessibilityLanguage}
       aria-checked={isSelected}
       onPress={onPress}
       style={styles.row}

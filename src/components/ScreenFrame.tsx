@@ -71,6 +71,8 @@ export function ScreenFrame({
             {...focusedInputProps}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="interactive"
+            // A screen without controls must still scroll with a hardware keyboard.
+            tabIndex={0}
             contentContainerStyle={contentStyle}
           >
             {children}

@@ -7,6 +7,7 @@ import {
   type ScrollView,
 } from 'react-native';
 import { spacing } from '../theme';
+import { useAccessibilityState } from './useAccessibilityState';
 
 /** Leaves room for the character count and the error under a field. */
 const BOTTOM_MARGIN = spacing.huge;
@@ -17,6 +18,7 @@ const BOTTOM_MARGIN = spacing.huge;
  */
 export function useScrollToFocusedInput(ref: RefObject<ScrollView | null>) {
   const offsetRef = useRef(0);
+  const { isReduceMotionEnabled } = useAccessibilityState();
 
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', () => {
@@ -32,6 +34,7 @@ export function useScrollToFocusedInput(ref: RefObject<ScrollView | null>) {
                 (viewportTop + viewportHeight);
               if (viewportHeight > 0 && overflow > 0) {
                 ref.current?.scrollTo({
+                  animated: !isReduceMotionEnabled,
                   y:
                     offsetRef.current +
                     Math.min(overflow, inputTop - viewportTop),
@@ -42,7 +45,7 @@ export function useScrollToFocusedInput(ref: RefObject<ScrollView | null>) {
         });
     });
     return () => subscription.remove();
-  }, [ref]);
+  }, [isReduceMotionEnabled, ref]);
 
   function storeOffset(event: NativeSyntheticEvent<NativeScrollEvent>): void {
     offsetRef.current = event.nativeEvent.contentOffset.y;

@@ -42,6 +42,8 @@ function Tab({ name, isSelected, onPress }: TabProps) {
       role="tab"
       aria-selected={isSelected}
       aria-label={label}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
       onPress={onPress}
       style={[styles.tab, isSelected && { backgroundColor: colors.accentSoft }]}
     >

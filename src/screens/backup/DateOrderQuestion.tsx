@@ -5,7 +5,7 @@ import { LinkRow } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import type { DateOrder } from '../../domain/import';
 import { useLocalization } from '../../hooks/useLocalization';
-import { useAnnouncement } from './useAnnouncement';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { DateAmbiguity } from './useImportFile';
 
 const DATE_ORDERS: DateOrder[] = ['dayFirst', 'monthFirst'];

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
 import { describeRejection } from './describeRejection';
-import { useAnnouncement } from './useAnnouncement';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { FileRejection } from './useImportFile';
 
 export function FileProblem({ problem }: { problem: FileRejection }) {

@@ -8,7 +8,7 @@ import { useLocalization } from '../../hooks/useLocalization';
 import type { LoadedFile } from '../../services/backup/loadImport';
 import { spacing } from '../../theme';
 import { SOURCE_ICONS } from './sourceIcons';
-import { useAnnouncement } from './useAnnouncement';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatPeriod } from './useFormatPeriod';
 
 interface FileSummaryProps {
@@ -31,7 +31,7 @@ export function FileSummary({ file, fileName }: FileSummaryProps) {
           {sourceName}
         </AppText>
         {dateRange && <AppText>{formatPeriod(dateRange)}</AppText>}
-        <AppText variant="footnote" color="textMuted" numberOfLines={2}>
+        <AppText variant="footnote" color="textMuted">
           {file.source === 'backup'
             ? t('backup.preview.exportedOn', {
                 date: formatDate(file.exportDate, 'longDate'),

@@ -7,7 +7,7 @@ import { Screen } from '../../components/Screen';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 import { RecordCountList } from './RecordCountList';
-import { useAnnouncement } from './useAnnouncement';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ImportOutcome } from './useImportPreview';
 
 export function ImportResult({ outcome }: { outcome: ImportOutcome }) {

@@ -9,6 +9,7 @@ import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { useScreenContentStyle } from '../../components/ScreenFrame';
 import { ALL_ENTRIES, type JournalCriteria } from '../../domain/journal';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../theme';
 import { FilterChips } from './FilterChips';
 import { JournalDayCard } from './JournalDayCard';
@@ -49,8 +50,9 @@ interface NoResultsProps {
 
 function NoResults({ criteria, onReset }: NoResultsProps) {
   const { t } = useTranslation();
+  useAnnouncement(t('journal.noResults.title'));
   return (
-    <Card aria-live="polite">
+    <Card>
       <EmptyState
         icon={SearchX}
         title={t('journal.noResults.title')}

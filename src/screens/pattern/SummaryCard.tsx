@@ -8,6 +8,7 @@ import {
   type ItemPattern,
   type PatternItem,
 } from '../../domain/pattern';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLocalization } from '../../hooks/useLocalization';
 import {
   describeCounts,
@@ -30,6 +31,8 @@ export function SummaryCard({
 }: SummaryCardProps) {
   const { t } = useTranslation();
   const localization = useLocalization();
+  const verdict = describeVerdict(localization, pattern);
+  useAnnouncement(verdict);
   const cycleCount = pattern.cycles.length;
   const unscorableCount = cycleCount - pattern.scorableCount;
   const hasValues = pattern.knownDayCount > 0;
@@ -63,8 +66,8 @@ export function SummaryCard({
         </>
       )}
       <View style={styles.sentences}>
-        <AppText role="heading" aria-live="polite" variant="title">
-          {describeVerdict(localization, pattern)}
+        <AppText role="heading" variant="title">
+          {verdict}
         </AppText>
         <AppText color="textMuted">
           {describeCounts(localization, pattern)}

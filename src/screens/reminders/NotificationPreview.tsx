@@ -29,7 +29,7 @@ export function NotificationPreview({
               {formatTime(time)}
             </AppText>
           </View>
-          <AppText variant="footnote" numberOfLines={3}>
+          <AppText variant="footnote" testID="excerpt" numberOfLines={3}>
             {sanitizeText(message) || t('reminders.defaultMessage')}
           </AppText>
         </View>

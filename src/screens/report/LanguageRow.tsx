@@ -38,6 +38,7 @@ export function LanguageRow({ language, onChange }: LanguageRowProps) {
               <LanguageTheme key={option} language={option}>
                 <ChoiceRow
                   label={LANGUAGE_NAMES[option]}
+                  accessibilityLanguage={option}
                   isSelected={option === language}
                   onPress={() => {
                     closeSheet();

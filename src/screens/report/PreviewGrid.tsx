@@ -116,6 +116,8 @@ export function PreviewGrid({ grid }: { grid: GridBlock }) {
     <Animated.ScrollView
       horizontal
       persistentScrollbar
+      // With a hardware keyboard, the arrow keys scroll the focused grid.
+      tabIndex={0}
       scrollEventThrottle={16}
       onScroll={Animated.event(
         [{ nativeEvent: { contentOffset: { x: scrollX } } }],

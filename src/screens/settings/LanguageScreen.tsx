@@ -34,6 +34,7 @@ export function LanguageScreen() {
           <LanguageTheme key={language} language={language}>
             <ChoiceRow
               label={LANGUAGE_NAMES[language]}
+              accessibilityLanguage={language}
               isSelected={override === language}
               onPress={() => updateSettings({ language })}
             />

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { useAdapters } from '../../hooks/useAdapters';
+import { useAdapters } from './useAdapters';
 
-/** A step that replaces the screen's content moves no focus, so screen readers are told of it. */
+/** Content that replaces other content moves no focus, so screen readers are told of it. */
 export function useAnnouncement(message: string): void {
   const { accessibility } = useAdapters();
   useEffect(() => accessibility.announce(message), [accessibility, message]);
