@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 import { join } from 'node:path';
-import { getLocalePreferences } from '../../dev/fakes/fakeDeviceLocale';
-import { loadLocalization } from '../../src/i18n/localization';
-import { openApp } from '../../test/browser/previewPage';
-import type { ScreenState } from '../../test/browser/screenCatalog';
+import {
+  openScreenState,
+  type ScreenState,
+} from '../../test/browser/screenCatalog';
 import type { ScreenshotOptions } from './options';
 
 export interface Screenshot {
@@ -44,20 +44,9 @@ export async function captureState(
   state: ScreenState,
   options: ScreenshotOptions,
 ): Promise<Screenshot[]> {
-  const { viewport, fontScale } = options;
-  const query = {
-    locale: options.locale,
-    fontScale,
-    save: false,
-    ...state.query,
-  };
-  const localization = await loadLocalization(
-    { language: null, firstWeekday: null, ...query.diary?.settings },
-    getLocalePreferences(query.locale),
-  );
+  const { viewport, locale, fontScale } = options;
   await emulateSafeArea(page, viewport.height);
-  await openApp(page, query);
-  await state.open?.(page, localization.t, localization);
+  await openScreenState(page, state, { locale, fontScale });
   await page.waitForTimeout(ANIMATION_MILLISECONDS);
 
   if (state.isFullHeight || options.isFullHeight) {

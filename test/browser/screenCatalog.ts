@@ -2,8 +2,13 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { readdirSync } from 'node:fs';
 import { basename, join } from 'node:path';
+import { getLocalePreferences } from '../../dev/fakes/fakeDeviceLocale';
 import type { PreviewQuery } from '../../dev/previewQuery';
-import type { Localization } from '../../src/i18n/localization';
+import {
+  loadLocalization,
+  type Localization,
+} from '../../src/i18n/localization';
+import { openApp } from './previewPage';
 
 const CATALOG_DIRECTORY = join(__dirname, '../screens');
 
@@ -16,6 +21,8 @@ export interface ScreenState {
   open?(page: Page, t: TFunction, localization: Localization): Promise<unknown>;
   /** Captures all of the scrolling content instead of one screenful. */
   isFullHeight?: boolean;
+  /** True when some text, such as a toast's, keeps the language in which the state was opened. */
+  keepsLanguage?: boolean;
 }
 
 /** Returns every state, with its file's name as a prefix: `today-sixMonths`. */
@@ -31,4 +38,19 @@ export function listScreenStates(): ScreenState[] {
         name: `${basename(fileName, '.ts')}-${state.name}`,
       }));
     });
+}
+
+/** Launches the app and navigates to `state`. */
+export async function openScreenState(
+  page: Page,
+  state: ScreenState,
+  deviceQuery: PreviewQuery & { locale: string },
+): Promise<void> {
+  const query = { save: false, ...deviceQuery, ...state.query };
+  const localization = await loadLocalization(
+    { language: null, firstWeekday: null, ...query.diary?.settings },
+    getLocalePreferences(query.locale),
+  );
+  await openApp(page, query);
+  await state.open?.(page, localization.t, localization);
 }

@@ -1,7 +1,10 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import { findChromium } from '../browser/chromium';
 import { PHONE_SIZE, TIME_ZONE } from '../browser/previewPage';
 import { E2E_PORT } from './startServer';
+
+const MAX_WORKER_COUNT = 4;
 
 export default defineConfig({
   testMatch: '*.spec.ts',
@@ -9,7 +12,7 @@ export default defineConfig({
   globalSetup: './startServer.ts',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
-  workers: 1,
+  workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   timeout: 120_000,
   expect: { timeout: 15_000 },
   use: {

@@ -97,9 +97,16 @@ export const states: ScreenState[] = [
       await pressControl(page, t('backup.preview.importAction'));
     },
   },
-  { name: 'recovery', query: { scenario: 'corrupt' } },
+  { name: 'recovery', keepsLanguage: true, query: { scenario: 'corrupt' } },
+  {
+    name: 'recoveryFreshStart',
+    keepsLanguage: true,
+    query: { scenario: 'corrupt' },
+    open: (page, t) => page.getByText(t('recovery.freshStart.label')).click(),
+  },
   {
     name: 'recoveryPreview',
+    keepsLanguage: true,
     query: { scenario: 'corrupt' },
     open: (page, t) => pickFile(page, t('recovery.restore.label'), BACKUP),
   },

@@ -73,6 +73,7 @@ export const states: ScreenState[] = [
   { name: 'prompt-longCycle', query: createQuery(longCyclePeriods) },
   {
     name: 'prompt-startedToast',
+    keepsLanguage: true,
     query: createQuery(periods, '2027-03-26'),
     open: (page, t) => pressControl(page, t('periods.actions.start')),
   },
@@ -80,6 +81,11 @@ export const states: ScreenState[] = [
     name: 'sheet-end',
     query: createQuery(openPeriods, '2027-03-05'),
     open: (page, t) => pressControl(page, t('periods.actions.end')),
+  },
+  {
+    name: 'sheet-samePeriod',
+    query: createQuery(periods, '2027-03-04'),
+    open: (page, t) => pressControl(page, t('periods.actions.start')),
   },
   {
     name: 'sheet-longCycle',

@@ -1,15 +1,19 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
+import { MOOD_NAMES } from '../../src/domain/model';
 import { fillDisk, pressControl } from '../browser/previewPage';
 import type { ScreenState } from '../browser/screenCatalog';
 
 const DIARY = { scenario: 'sixMonths' } as const;
 
 async function logAnger(page: Page, t: TFunction) {
-  await pressControl(
-    page,
-    new RegExp(`^${t('common.moods.angry')}\\P{L}.*3`, 'u'),
-  );
+  const label = t('entries.moodButton', {
+    mood: t('common.moods.angry'),
+    kind: t('common.moodKinds.anger'),
+    level: MOOD_NAMES.anger.indexOf('angry') + 1,
+    maxLevel: MOOD_NAMES.anger.length,
+  });
+  await pressControl(page, label);
 }
 
 async function openNewMood(page: Page, t: TFunction) {
@@ -22,9 +26,10 @@ async function openYesterday(page: Page, t: TFunction) {
 
 export const states: ScreenState[] = [
   { name: 'today', query: DIARY, isFullHeight: true },
-  { name: 'moodToast', query: DIARY, open: logAnger },
+  { name: 'moodToast', keepsLanguage: true, query: DIARY, open: logAnger },
   {
     name: 'saveFailed',
+    keepsLanguage: true,
     async open(page, t) {
       await fillDisk(page);
       await logAnger(page, t);
@@ -56,6 +61,14 @@ export const states: ScreenState[] = [
       await logAnger(page, t);
       await pressControl(page, t('entries.addNote'));
       await page.getByRole('textbox').fill('W'.repeat(504));
+    },
+  },
+  {
+    name: 'deleteSheet',
+    async open(page, t) {
+      await logAnger(page, t);
+      await pressControl(page, t('entries.addNote'));
+      await pressControl(page, t('entries.editor.delete'));
     },
   },
   {

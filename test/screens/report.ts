@@ -9,9 +9,15 @@ async function open(page: Page, t: TFunction): Promise<void> {
 }
 
 export const states: ScreenState[] = [
-  { name: 'summary', query: { scenario: 'sixMonths' }, open },
+  {
+    name: 'summary',
+    keepsLanguage: true,
+    query: { scenario: 'sixMonths' },
+    open,
+  },
   {
     name: 'grid',
+    keepsLanguage: true,
     query: { scenario: 'tenYears' },
     isFullHeight: true,
     async open(page, t) {
@@ -37,6 +43,14 @@ export const states: ScreenState[] = [
     async open(page, t) {
       await open(page, t);
       await pressControl(page, new RegExp(`^${t('report.selection.cycle')}`));
+    },
+  },
+  {
+    name: 'languageSheet',
+    query: { scenario: 'sixMonths' },
+    async open(page, t) {
+      await open(page, t);
+      await pressControl(page, new RegExp(`^${t('report.language')}`));
     },
   },
   {
