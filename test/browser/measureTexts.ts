@@ -13,8 +13,8 @@ export interface MeasuredText {
   clipBox: Box;
   /** The text's own box, limited by every ancestor that has a fill or a border. */
   containerBox: Box;
-  /** Texts with the same index scroll together. */
-  scrollViewIndex: number;
+  /** A scroll view is a layer, and so is a view that is pinned above its siblings. */
+  layerIndex: number;
   /** The Latin words that continue on the next line without a hyphen. */
   brokenWords: string[];
 }
@@ -30,7 +30,7 @@ export function measureTexts(): MeasuredText[] {
   const BODY_HEIGHT_RATIO = 0.8;
   const TRANSPARENT = 'rgba(0, 0, 0, 0)';
   const root = document.querySelector('[aria-modal="true"]') ?? document.body;
-  const scrollViews: Element[] = [];
+  const layers: Element[] = [];
   const range = document.createRange();
 
   function listRects(node: Text, start: number, end: number): DOMRect[] {
@@ -81,7 +81,7 @@ export function measureTexts(): MeasuredText[] {
     const containerBox = createUnboundedBox();
     let scrollsX = false;
     let scrollsY = false;
-    let scrollView: Element | undefined;
+    let layer: Element | undefined;
 
     function limitBox(box: Box, rect: DOMRect): void {
       if (!scrollsX) {
@@ -100,7 +100,9 @@ export function measureTexts(): MeasuredText[] {
       const rect = ancestor.getBoundingClientRect();
       scrollsX ||= style.overflowX === 'auto';
       scrollsY ||= style.overflowY === 'auto';
-      scrollView ??= scrollsX || scrollsY ? ancestor : undefined;
+      if (scrollsX || scrollsY || Number(style.zIndex) > 0) {
+        layer ??= ancestor;
+      }
       if (style.overflow !== 'visible') {
         limitBox(clipBox, rect);
       }
@@ -112,11 +114,11 @@ export function measureTexts(): MeasuredText[] {
         limitBox(containerBox, rect);
       }
     }
-    if (scrollView && !scrollViews.includes(scrollView)) {
-      scrollViews.push(scrollView);
+    if (layer && !layers.includes(layer)) {
+      layers.push(layer);
     }
-    const scrollViewIndex = scrollView ? scrollViews.indexOf(scrollView) : -1;
-    return { clipBox, containerBox, scrollViewIndex };
+    const layerIndex = layer ? layers.indexOf(layer) : -1;
+    return { clipBox, containerBox, layerIndex };
   }
 
   // A visited tab stays behind the selected one, and the share card has a copy beside the screen.

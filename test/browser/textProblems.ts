@@ -36,12 +36,12 @@ function listFitProblems(text: MeasuredText): string[] {
   return text.brokenWords.map(word => `broken word: "${word}"`);
 }
 
-/** Content passes under bars and toasts as it scrolls, so only texts that scroll together are compared. */
+/** Content scrolls under bars, toasts and pinned labels, so only texts of one layer are compared. */
 function listOverlaps(text: MeasuredText, others: MeasuredText[]): string[] {
   return others
     .filter(
       other =>
-        other.scrollViewIndex === text.scrollViewIndex &&
+        other.layerIndex === text.layerIndex &&
         other.lines.some(otherLine =>
           text.lines.some(line => hasIntersection(line, otherLine)),
         ),

@@ -87,6 +87,7 @@ function EntryRow({
           <AppText
             variant="footnote"
             color="textMuted"
+            testID="excerpt"
             numberOfLines={detailLineCount}
           >
             {detail}
