@@ -44,6 +44,11 @@ const fullHeightStates: ScreenState[] = [
     open: openRange(1),
   },
   {
+    name: 'noPeriods',
+    query: { scenario: 'sixMonths', diary: { periods: [] } },
+    open: openStatistics,
+  },
+  {
     name: 'threeMonths',
     query: { scenario: 'tenYears' },
     open: openStatistics,
