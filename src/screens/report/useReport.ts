@@ -8,6 +8,7 @@ import { useDiaryQuery } from '../../hooks/useDiaryQuery';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import { useLocalization } from '../../hooks/useLocalization';
 import { loadLocalization } from '../../i18n/localization';
+import { readDevicePreferences } from '../../platform/deviceLocale';
 import { shareTemporaryFile } from '../../services/fileSharing';
 import { createReportDocument } from '../../services/report/createReportDocument';
 import {
@@ -58,7 +59,7 @@ export function useReport(availableSpans: readonly ReportSpan[]) {
     setLocalization(
       await loadLocalization(
         { language, firstWeekday: null },
-        adapters.deviceLocale.getPreferences(),
+        readDevicePreferences(adapters.deviceLocale),
       ),
     );
   }
