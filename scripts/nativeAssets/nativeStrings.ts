@@ -1,5 +1,5 @@
 import { LANGUAGES, type Language } from '../../src/domain/model';
-import type englishCatalog from '../../src/i18n/catalogs/en';
+import type englishCatalog from '../../src/i18n/catalogs/en.json';
 import { loadCatalog } from '../../src/i18n/loadCatalog';
 import {
   ANDROID_RESOURCES,

@@ -1,6 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import type { LocalDate, LocalTime } from '../domain/date';
@@ -10,6 +10,7 @@ import { useTheme } from '../hooks/useTheme';
 import type { DateTimePickerProps } from '../platform/dateTimePicker';
 import { spacing } from '../theme';
 import { AppText } from './AppText';
+import { IsLockedContext } from './BottomSheet';
 import { Button } from './Button';
 import { Field, useInputStyle, type FieldProps } from './Field';
 import { Touchable } from './Touchable';
@@ -36,6 +37,8 @@ function PickerField({
   const { localeTag, uses24HourClock, formatDate } = useLocalization();
   const { colors, colorScheme } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
+  // Android's dialog has its own window, above the lock screen.
+  const isLocked = useContext(IsLockedContext);
   const inputStyle = useInputStyle(Boolean(error), isOpen);
   const FieldIcon = pickerOptions.mode === 'date' ? CalendarDays : Clock;
 
@@ -57,7 +60,7 @@ function PickerField({
         </AppText>
         <FieldIcon size={18} color={colors.textMuted} />
       </Touchable>
-      {isOpen && (
+      {isOpen && !isLocked && (
         <DateTimePicker
           {...pickerOptions}
           label={label}

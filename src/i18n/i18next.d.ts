@@ -1,5 +1,5 @@
 import 'i18next';
-import type catalog from './catalogs/en';
+import type catalog from './catalogs/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

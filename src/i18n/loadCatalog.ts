@@ -2,7 +2,7 @@ import type { Language } from '../domain/model';
 
 /** A catalog is evaluated only when its language is first used. */
 const CATALOG_IMPORTS: Record<Language, () => Promise<{ default: object }>> = {
-  en: () => import('./catalogs/en'),
+  en: () => import('./catalogs/en.json'),
   ja: () => import('./catalogs/ja.json'),
   ko: () => import('./catalogs/ko.json'),
   'zh-Hant': () => import('./catalogs/zh-Hant.json'),

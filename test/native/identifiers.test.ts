@@ -3,7 +3,7 @@ import { name as appName } from '../../app.json';
 import { version } from '../../package.json';
 import { DEFAULT_SETTINGS, LANGUAGES } from '../../src/domain/model';
 import * as widget from '../../src/domain/widget';
-import englishCatalog from '../../src/i18n/catalogs/en';
+import englishCatalog from '../../src/i18n/catalogs/en.json';
 import { TODAY_URL, URL_SCHEME } from '../../src/platform/links';
 import {
   createColorAdapter,
