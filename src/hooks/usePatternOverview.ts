@@ -4,7 +4,7 @@ import type { PatternOverview } from '../domain/pattern';
 import { PATTERN_TABLES, readPatternOverview } from '../services/readPatterns';
 import { useAppStore } from './useAppStore';
 import { useCycleOptions } from './useCycleOptions';
-import { useDiaryQuery } from './useDiaryQuery';
+import { useDeferredDiaryQuery } from './useDiaryQuery';
 
 export function usePatternOverview(): PatternOverview {
   const periods = useAppStore(state => state.periods);
@@ -15,5 +15,5 @@ export function usePatternOverview(): PatternOverview {
       readPatternOverview(database, periods, currentDate, options),
     [currentDate, options, periods],
   );
-  return useDiaryQuery(PATTERN_TABLES, runQuery);
+  return useDeferredDiaryQuery(PATTERN_TABLES, runQuery);
 }

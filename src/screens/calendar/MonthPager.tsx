@@ -33,8 +33,10 @@ interface MonthPagerProps {
  */
 export function MonthPager({ months, pageIndex, onSelect }: MonthPagerProps) {
   const { Pager } = useAdapters();
-  // The new neighbor renders after the frame that shows the new month.
-  const deferredPageIndex = useDeferredValue(pageIndex);
+  // The neighbors render after the frame that shows the month.
+  const deferredPageIndex = useDeferredValue<number | null>(pageIndex, null);
+  const isNeighbor = (index: number) =>
+    deferredPageIndex !== null && Math.abs(index - deferredPageIndex) <= 1;
   return (
     <View style={styles.fullHeight}>
       <Pager
@@ -46,9 +48,7 @@ export function MonthPager({ months, pageIndex, onSelect }: MonthPagerProps) {
             key={month}
             month={month}
             isVisible={index === pageIndex}
-            hasGrid={
-              index === pageIndex || Math.abs(index - deferredPageIndex) <= 1
-            }
+            hasGrid={index === pageIndex || isNeighbor(index)}
           />
         ))}
       </Pager>

@@ -1,28 +1,42 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CheckInRow } from '../../components/CheckInRow';
 import { DayNoteCard } from '../../components/DayNoteCard';
+import { DeferredContent } from '../../components/DeferredContent';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { SymptomsCard } from '../../components/SymptomsCard';
+import type { Database } from '../../database/database';
+import { toDayRange, type LocalDate } from '../../domain/date';
 import { useAppStore } from '../../hooks/useAppStore';
-import { useDayRecords } from '../../hooks/useDayRecords';
 import { useDayTitle } from '../../hooks/useDayTitle';
+import { useDiaryQuery } from '../../hooks/useDiaryQuery';
 import type { ScreenProps } from '../../navigation/routes';
 import { DayMoodsCard } from './DayMoodsCard';
 import { PeriodStatusCard } from './PeriodStatusCard';
+
+const ENTRY_TABLES = ['moodEntries', 'symptomEntries', 'dayNotes'] as const;
+
+/** Selects a boolean, so that a tap in one card does not render the whole screen. */
+function useHasEntries(date: LocalDate): boolean {
+  const runQuery = useCallback(
+    (database: Database) =>
+      ENTRY_TABLES.some(
+        name => database[name].listInRange(toDayRange(date)).length > 0,
+      ),
+    [date],
+  );
+  return useDiaryQuery(ENTRY_TABLES, runQuery);
+}
 
 export function DayDetailScreen({ route }: ScreenProps<'DayDetail'>) {
   const { date } = route.params;
   const { t } = useTranslation();
   const title = useDayTitle(date);
   const isFuture = useAppStore(state => date > state.currentDate);
-  const moodEntries = useDayRecords('moodEntries', date);
-  const symptomEntries = useDayRecords('symptomEntries', date);
-  const dayNotes = useDayRecords('dayNotes', date);
   // After travel to the west, a day that was already logged can lie ahead again.
-  const hasEntries =
-    moodEntries.length + symptomEntries.length + dayNotes.length > 0;
+  const hasEntries = useHasEntries(date);
 
   return (
     <Screen title={title}>
@@ -35,10 +49,12 @@ export function DayDetailScreen({ route }: ScreenProps<'DayDetail'>) {
         />
       ) : (
         <>
-          <DayMoodsCard date={date} entries={moodEntries} />
+          <DayMoodsCard date={date} />
           <SymptomsCard date={date} />
-          <DayNoteCard date={date} />
-          <CheckInRow date={date} label={t('checkIn.title')} />
+          <DeferredContent>
+            <DayNoteCard date={date} />
+            <CheckInRow date={date} label={t('checkIn.title')} />
+          </DeferredContent>
         </>
       )}
     </Screen>

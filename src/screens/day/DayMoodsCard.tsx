@@ -7,16 +7,12 @@ import { Card } from '../../components/Card';
 import { MoodEntryRow } from '../../components/MoodEntryRow';
 import { DividedList } from '../../components/RowGroup';
 import type { LocalDate } from '../../domain/date';
-import type { MoodEntry } from '../../domain/model';
+import { useDayRecords } from '../../hooks/useDayRecords';
 
-interface DayMoodsCardProps {
-  date: LocalDate;
-  entries: MoodEntry[];
-}
-
-export function DayMoodsCard({ date, entries }: DayMoodsCardProps) {
+export function DayMoodsCard({ date }: { date: LocalDate }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const entries = useDayRecords('moodEntries', date);
   const newestFirst = [...entries].reverse();
   return (
     <Card

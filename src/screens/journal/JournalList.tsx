@@ -106,8 +106,8 @@ export function JournalList() {
         />
       }
       onEndReached={journal.loadNextPage}
-      initialNumToRender={6}
-      maxToRenderPerBatch={6}
+      initialNumToRender={4}
+      maxToRenderPerBatch={4}
       windowSize={7}
       // On Android, clipping the header would close the keyboard of its search field.
       removeClippedSubviews={false}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { DeferredContent } from '../../components/DeferredContent';
 import { TabScreen } from '../../components/TabScreen';
 import { AppearanceSection } from './AppearanceSection';
 import { DataSection } from './DataSection';
@@ -13,10 +14,12 @@ export function SettingsScreen() {
     <TabScreen title={t('settings.title')}>
       <AppearanceSection />
       <RemindersAndPrivacySection />
-      <TrackingSection />
-      <DataSection />
-      <GeneralSection />
-      <SiblingAppsSection />
+      <DeferredContent>
+        <TrackingSection />
+        <DataSection />
+        <GeneralSection />
+        <SiblingAppsSection />
+      </DeferredContent>
     </TabScreen>
   );
 }

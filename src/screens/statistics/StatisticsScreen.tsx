@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { DeferredContent } from '../../components/DeferredContent';
 import { EmptyState } from '../../components/EmptyState';
 import { LinkCard } from '../../components/LinkCard';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -68,8 +69,12 @@ function RangeStatistics({ monthCount }: { monthCount: RangeMonthCount }) {
     <>
       {angerTrend && <MoodTrendCard trend={angerTrend} />}
       {happinessTrend && <MoodTrendCard trend={happinessTrend} />}
-      {symptomDays.length > 0 && <SymptomDaysCard symptomDays={symptomDays} />}
-      <PhaseTableCard table={phaseTable} />
+      <DeferredContent>
+        {symptomDays.length > 0 && (
+          <SymptomDaysCard symptomDays={symptomDays} />
+        )}
+        <PhaseTableCard table={phaseTable} />
+      </DeferredContent>
     </>
   );
 }

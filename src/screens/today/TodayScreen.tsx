@@ -3,6 +3,7 @@ import Droplets from 'lucide-react-native/icons/droplets';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { Button } from '../../components/Button';
 import { CheckInRow } from '../../components/CheckInRow';
+import { DeferredContent } from '../../components/DeferredContent';
 import { IconButton } from '../../components/IconButton';
 import { SymptomsCard } from '../../components/SymptomsCard';
 import { TabScreen } from '../../components/TabScreen';
@@ -49,9 +50,11 @@ export function TodayScreen() {
         date={getDefaultCheckInDate(currentDate, isLateNight)}
         label={isLateNight ? t('checkIn.yesterdayTitle') : t('checkIn.title')}
       />
-      <SymptomsCard />
-      <BackupHintCard />
-      <CheckInOffer />
+      <DeferredContent>
+        <SymptomsCard />
+        <BackupHintCard />
+        <CheckInOffer />
+      </DeferredContent>
     </TabScreen>
   );
 }
