@@ -1,7 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -72,6 +73,8 @@ export function JournalList() {
   const contentStyle = useScreenContentStyle();
   const journal = useJournal();
   const { criteria, loadedCriteria, updateCriteria } = journal;
+  const listRef = useRef<FlatList>(null);
+  useScrollToTop(listRef);
 
   if (!journal.hasEntries) {
     return (
@@ -82,6 +85,7 @@ export function JournalList() {
   }
   return (
     <FlatList
+      ref={listRef}
       data={journal.dates}
       keyExtractor={date => date}
       renderItem={({ item: date }) => (
