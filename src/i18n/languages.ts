@@ -16,6 +16,14 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   th: 'ไทย',
 };
 
+/** Languages whose dates begin with the year. */
+export const YEAR_FIRST_LANGUAGES: readonly Language[] = [
+  'ja',
+  'ko',
+  'zh-Hant',
+  'zh-Hans',
+];
+
 const TRADITIONAL_CHINESE_SUBTAGS = ['Hant', 'TW', 'HK', 'MO'];
 
 function matchLanguage(languageTag: string): Language | undefined {

@@ -1,6 +1,7 @@
 import type { PeriodProblem } from '../domain/cycle';
 import { addDays, countDays } from '../domain/date';
 import { MAX_PERIOD_LENGTH, type PeriodDates } from '../domain/model';
+import { YEAR_FIRST_LANGUAGES } from './languages';
 import type { Localization } from './localization';
 
 function getProblemDate(problem: PeriodProblem, { startDate }: PeriodDates) {
@@ -29,7 +30,7 @@ export function getPeriodProblemText(
 /** "26 Feb – 2 Mar 2027", or "Since 26 Feb 2027" while the period is open. */
 export function getPeriodDatesText(
   { startDate, endDate }: PeriodDates,
-  { t, formatDate }: Localization,
+  { t, formatDate, language }: Localization,
 ): string {
   if (endDate === null) {
     return t('periods.list.openSince', {
@@ -39,9 +40,11 @@ export function getPeriodDatesText(
   if (endDate === startDate) {
     return formatDate(startDate, 'shortDate');
   }
+  // The year appears once, on the side of the range where the language writes it.
+  const isYearFirst = YEAR_FIRST_LANGUAGES.includes(language);
   return t('common.dateRange', {
-    start: formatDate(startDate, 'shortDayMonth'),
-    end: formatDate(endDate, 'shortDate'),
+    start: formatDate(startDate, isYearFirst ? 'shortDate' : 'shortDayMonth'),
+    end: formatDate(endDate, isYearFirst ? 'shortDayMonth' : 'shortDate'),
   });
 }
 
