@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { shallow } from 'zustand/shallow';
 import { useAttemptWrite } from './useAttemptWrite';
 import { useFormExit } from './useFormExit';
 
@@ -15,7 +14,10 @@ export function useForm<Values extends object, Issue>(
   const [initialValues] = useState(getInitialValues);
   const [values, setValues] = useState(initialValues);
   const [issue, setIssue] = useState<Issue | null>(null);
-  const formExit = useFormExit(!shallow(values, initialValues));
+  // Compared by content, because a value such as a mood is a new object after every choice.
+  const formExit = useFormExit(
+    JSON.stringify(values) !== JSON.stringify(initialValues),
+  );
 
   return {
     values,

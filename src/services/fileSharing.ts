@@ -11,8 +11,11 @@ export interface FileToShare {
   mimeType: string;
 }
 
-/** Android's share provider serves files from the internal cache only. */
-function getShareDirectory(fileSystem: FileSystem): string {
+/**
+ * Holds the files that leave the app, and is emptied at every launch.
+ * Android's share provider serves files from the internal cache only.
+ */
+export function getShareDirectory(fileSystem: FileSystem): string {
   return `${fileSystem.cacheDirectory}/share`;
 }
 

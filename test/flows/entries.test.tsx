@@ -1,3 +1,4 @@
+import { createMoodEntry } from '../support/createEntries';
 import {
   advanceTimers,
   pickDateTime,
@@ -131,6 +132,18 @@ describe('local days', () => {
     ]);
   });
 
+  test('a check-in stays reachable when travel puts its day ahead', async () => {
+    const date = '2027-03-22';
+    const { user } = await renderApp({
+      diary: {
+        checkInRatings: [{ date, item: 'sleep', rating: 4, enteredDate: date }],
+      },
+    });
+    await user.press(screen.getByRole('tab', { name: 'Calendar' }));
+    await user.press(getButton(/March 22/));
+    expect(getButton(/check-in/i)).toBeOnTheScreen();
+  });
+
   test('before 04:00 Today links to yesterday', async () => {
     const { user } = await renderApp({ now: '2027-03-22T03:59' });
     await user.press(getButton(/Log for yesterday/));
@@ -204,6 +217,36 @@ describe('mood editor', () => {
     expect(screen.getByText(/That wasn’t saved/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Keep this');
   });
+
+  test('choosing the saved mood again is not an edit', async () => {
+    const { user } = await renderApp({
+      diary: { moodEntries: [createMoodEntry()] },
+    });
+    await openLatestMood(user);
+    await user.press(screen.getByRole('radio', { name: /^Happy,/ }));
+    await user.press(getButton('Back'));
+    expect(screen.queryByText('Discard your changes?')).toBeNull();
+  });
+
+  test.each([
+    { mood: 'Elated', expectedOrigin: 'user' },
+    { mood: 'Happy', expectedOrigin: 'import' },
+  ])(
+    'an imported Happy entry saved as $mood has origin $expectedOrigin',
+    async ({ mood, expectedOrigin }) => {
+      const { user, readDiary } = await renderApp({
+        diary: { moodEntries: [createMoodEntry({ origin: 'import' })] },
+      });
+      await openLatestMood(user);
+      await user.press(
+        screen.getByRole('radio', { name: new RegExp(`^${mood},`) }),
+      );
+      await user.press(getButton('Save'));
+      expect((await readDiary()).moodEntries).toMatchObject([
+        { origin: expectedOrigin },
+      ]);
+    },
+  );
 
   test('leaving an edited form asks first', async () => {
     const { user } = await openNewMood();

@@ -465,6 +465,22 @@ describe('cycle settings', () => {
     ]);
   });
 
+  test('a pause that includes today again after travel can be resumed', async () => {
+    const trackingPauses = [
+      { id: 'pause', startDate: '2027-03-01', endDate: '2027-03-22' },
+    ];
+    const { user } = await renderApp({
+      diary: { periods: threePeriods, trackingPauses },
+    });
+
+    await user.press(screen.getByRole('button', { name: 'Periods' }));
+    await user.press(screen.getByRole('button', { name: 'Cycle settings' }));
+
+    expect(
+      screen.getByRole('button', { name: 'Resume tracking' }),
+    ).toBeOnTheScreen();
+  });
+
   test('resuming on the same day leaves no pause', async () => {
     const { readDiary } = await changeCycleSettings([
       'Pause tracking',

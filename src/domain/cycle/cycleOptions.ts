@@ -21,3 +21,14 @@ export function isTrackingPaused(
       startDate <= date && (endDate === null || date < endDate),
   );
 }
+
+/** Returns the open pause, and any ended one that includes `date` again after westward travel or a clock change. */
+export function listResumablePauses(
+  trackingPauses: readonly TrackingPause[],
+  date: LocalDate,
+): TrackingPause[] {
+  return trackingPauses.filter(
+    ({ startDate, endDate }) =>
+      endDate === null || (startDate <= date && date < endDate),
+  );
+}

@@ -7,7 +7,12 @@ import {
   type LocalTime,
   type ZonedDateTime,
 } from '../date';
-import { MAX_MOOD_NOTE_LENGTH, type Mood, type MoodEntry } from '../model';
+import {
+  MAX_MOOD_NOTE_LENGTH,
+  type EntryOrigin,
+  type Mood,
+  type MoodEntry,
+} from '../model';
 import { isWithinLength } from '../text';
 
 export interface MoodDraft extends Mood, LocalDateTime {
@@ -50,6 +55,16 @@ export function resolveEntryTime(
     return now;
   }
   return toZonedDateTime(toInstant(draft, timeZone), timeZone);
+}
+
+/** An imported entry has no real level until the user chooses another mood for it. */
+export function getEditedOrigin(
+  originalEntry: MoodEntry,
+  { kind, level }: Mood,
+): EntryOrigin {
+  return kind === originalEntry.kind && level === originalEntry.level
+    ? originalEntry.origin
+    : 'user';
 }
 
 export function validateMoodEntry(

@@ -8,6 +8,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { SymptomsCard } from '../../components/SymptomsCard';
 import type { Database } from '../../database/database';
+import { ENTRY_TABLE_NAMES } from '../../database/diaryTables';
 import { toDayRange, type LocalDate } from '../../domain/date';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useDayTitle } from '../../hooks/useDayTitle';
@@ -16,18 +17,16 @@ import type { ScreenProps } from '../../navigation/routes';
 import { DayMoodsCard } from './DayMoodsCard';
 import { PeriodStatusCard } from './PeriodStatusCard';
 
-const ENTRY_TABLES = ['moodEntries', 'symptomEntries', 'dayNotes'] as const;
-
 /** Selects a boolean, so that a tap in one card does not render the whole screen. */
 function useHasEntries(date: LocalDate): boolean {
   const runQuery = useCallback(
     (database: Database) =>
-      ENTRY_TABLES.some(
+      ENTRY_TABLE_NAMES.some(
         name => database[name].listInRange(toDayRange(date)).length > 0,
       ),
     [date],
   );
-  return useDiaryQuery(ENTRY_TABLES, runQuery);
+  return useDiaryQuery(ENTRY_TABLE_NAMES, runQuery);
 }
 
 export function DayDetailScreen({ route }: ScreenProps<'DayDetail'>) {

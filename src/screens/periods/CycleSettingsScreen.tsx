@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Screen } from '../../components/Screen';
 import { Stepper } from '../../components/Stepper';
+import { listResumablePauses } from '../../domain/cycle';
 import { MAX_PMS_WINDOW_DAYS, MIN_PMS_WINDOW_DAYS } from '../../domain/model';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useAttemptWrite } from '../../hooks/useAttemptWrite';
@@ -32,26 +33,28 @@ function PmsWindowCard() {
 
 function PauseCard() {
   const { t, formatDate } = useLocalization();
-  const openPause = useAppStore(state =>
-    state.trackingPauses.find(pause => pause.endDate === null),
+  const activePause = useAppStore(state =>
+    listResumablePauses(state.trackingPauses, state.currentDate).at(0),
   );
   const toggleTracking = useAppStore(state =>
-    openPause ? state.resumeTracking : state.pauseTracking,
+    activePause ? state.resumeTracking : state.pauseTracking,
   );
   const attemptWrite = useAttemptWrite();
-  const title = openPause
+  const title = activePause
     ? t('periods.settings.pausedSince', {
-        date: formatDate(openPause.startDate, 'longDate'),
+        date: formatDate(activePause.startDate, 'longDate'),
       })
     : t('periods.settings.pauseTitle');
   return (
     <Card title={title}>
       <AppText color="textMuted">{t('periods.settings.pauseHint')}</AppText>
       <Button
-        variant={openPause ? 'primary' : 'secondary'}
-        icon={openPause ? Play : Pause}
+        variant={activePause ? 'primary' : 'secondary'}
+        icon={activePause ? Play : Pause}
         label={
-          openPause ? t('periods.actions.resume') : t('periods.settings.pause')
+          activePause
+            ? t('periods.actions.resume')
+            : t('periods.settings.pause')
         }
         onPress={() => attemptWrite(toggleTracking)}
       />

@@ -7,6 +7,7 @@ import {
 import type { LocalDate } from '../../domain/date';
 import type { Localization } from '../../i18n/localization';
 import { attemptCleanup } from '../attemptCleanup';
+import { getShareDirectory } from '../fileSharing';
 import type { ServiceContext } from '../initializeApp';
 import { createDiaryCsv } from './diaryCsv';
 
@@ -28,8 +29,11 @@ export async function saveExport(
     format === 'json'
       ? serializeBackup(diary, date)
       : createDiaryCsv(diary, localization);
-  const path = `${fileSystem.cacheDirectory}/${getExportFileName(format, date)}`;
+  // Android can end the process while the picker is open. The next launch then removes the file.
+  const directory = getShareDirectory(fileSystem);
+  const path = `${directory}/${getExportFileName(format, date)}`;
   try {
+    await fileSystem.createDirectory(directory);
     await fileSystem.writeTextFile(path, text);
     return await documentPicker.saveDocument(path, MIME_TYPES[format]);
   } finally {

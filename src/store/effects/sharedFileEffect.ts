@@ -2,7 +2,7 @@ import type { Unsubscribe } from '../../platform/unsubscribe';
 import { removeSharedFiles } from '../../services/fileSharing';
 import type { AppStore } from '../appStore';
 
-/** Removes the shared files of a process that ended before their retention time did. */
+/** Removes the shared and exported files that an earlier process left behind. */
 export function startSharedFileEffect(store: AppStore): Unsubscribe {
   removeSharedFiles(store.getState().adapters.fileSystem);
   return () => {};

@@ -11,6 +11,7 @@ import { EMPTY_RECORDS, hasRecords } from '../../domain/backup/diaryRecords';
 import { ImportError } from '../../domain/import';
 import { DEFAULT_SETTINGS, TABLE_NAMES } from '../../domain/model';
 import { loadImportText } from '../../services/backup/loadImport';
+import { removeSharedFiles } from '../../services/fileSharing';
 import { initializeApp } from '../../services/initializeApp';
 import { createAppStore } from '../appStore';
 
@@ -87,6 +88,27 @@ describe('export', () => {
       .mockRejectedValue(new Error('I/O'));
     await expect(app.exportDiary('json')).rejects.toThrow('I/O');
     expect(app.adapters.disk.listFilePaths()).toEqual([DATABASE_PATH]);
+  });
+
+  test('the next launch removes the file of an interrupted export', async () => {
+    const { adapters, exportDiary } = await startStore();
+    let abortSave;
+    await new Promise(onPickerOpened => {
+      jest.spyOn(adapters.documentPicker, 'saveDocument').mockImplementation(
+        () =>
+          new Promise(resolve => {
+            abortSave = () => resolve('cancelled');
+            onPickerOpened();
+          }),
+      );
+      exportDiary('json');
+    });
+
+    await removeSharedFiles(adapters.fileSystem);
+    const paths = adapters.disk.listFilePaths();
+    abortSave();
+
+    expect(paths).toEqual([DATABASE_PATH]);
   });
 
   test('the backup holds no device state', async () => {

@@ -1,4 +1,5 @@
 import {
+  getEditedOrigin,
   resolveEntryTime,
   validateMoodEntry,
   type MoodDraft,
@@ -67,7 +68,7 @@ export const createMoodSlice: SliceCreator<MoodSlice> = (
         ...createEntry(draft, recordedTime),
         ...(originalEntry && {
           id: originalEntry.id,
-          origin: originalEntry.origin,
+          origin: getEditedOrigin(originalEntry, draft),
         }),
         note: sanitizeText(draft.note),
         updatedAt: now.instant,

@@ -1,5 +1,6 @@
 import {
   clearStaleReviews,
+  listResumablePauses,
   validatePeriod,
   type PeriodProblem,
 } from '../../domain/cycle';
@@ -115,12 +116,7 @@ export const createPeriodSlice: SliceCreator<PeriodSlice> = (_set, get) => {
 
     resumeTracking() {
       const { date } = get().syncClock();
-      // After westward travel or a clock change, a pause that has ended can include today again.
-      const pauses = get().trackingPauses.filter(
-        pause =>
-          pause.endDate === null ||
-          (pause.startDate <= date && date < pause.endDate),
-      );
+      const pauses = listResumablePauses(get().trackingPauses, date);
       get().commitWrite(['trackingPauses'], ({ trackingPauses }) =>
         pauses.forEach(pause =>
           // A pause that lasted no day is removed, so that it excludes no cycle.
