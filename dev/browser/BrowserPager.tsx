@@ -1,4 +1,4 @@
-import { useRef, useState, type PointerEvent } from 'react';
+import { useRef, useState, type CSSProperties, type PointerEvent } from 'react';
 import type { PagerProps } from '../../src/platform/pager';
 
 const MIN_DRAG_DISTANCE = 10;
@@ -46,6 +46,23 @@ export function BrowserPager({
     }, SETTLE_MILLISECONDS);
   }
 
+  /** A phone's pager also lays out only the current page and its neighbors. */
+  function getPageStyle(index: number): CSSProperties {
+    if (Math.abs(index - pageIndex) > 1) {
+      return { display: 'none' };
+    }
+    return {
+      position: 'absolute',
+      inset: 0,
+      display: 'grid',
+      gridTemplate: '100% / 100%',
+      translate: `calc(${(index - pageIndex) * 100}% + ${offset}px)`,
+      transition: isSettling
+        ? `translate ${SETTLE_MILLISECONDS}ms ease-out`
+        : 'none',
+    };
+  }
+
   return (
     <div
       data-testid="pager"
@@ -68,16 +85,7 @@ export function BrowserPager({
           key={page.key}
           inert={index !== pageIndex}
           aria-hidden={index !== pageIndex}
-          style={{
-            position: 'absolute',
-            inset: 0,
-            display: 'grid',
-            gridTemplate: '100% / 100%',
-            translate: `calc(${(index - pageIndex) * 100}% + ${offset}px)`,
-            transition: isSettling
-              ? `translate ${SETTLE_MILLISECONDS}ms ease-out`
-              : 'none',
-          }}
+          style={getPageStyle(index)}
         >
           {page}
         </div>
