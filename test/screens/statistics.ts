@@ -9,7 +9,7 @@ const PAUSED_DIARY = {
 };
 
 const openStatistics = (page: Page, t: TFunction) =>
-  pressControl(page, t('statistics.title'), 'tab');
+  pressControl(page, t('shell.tabs.Statistics'), 'tab');
 
 function openRange(monthCount: number) {
   return async (page: Page, t: TFunction) => {
