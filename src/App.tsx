@@ -2,6 +2,7 @@ import { SafeAreaProvider, type Metrics } from 'react-native-safe-area-context';
 import { AppearanceProvider } from './components/AppearanceProvider';
 import { StoreProvider } from './components/StoreProvider';
 import { ToastHost } from './components/ToastHost';
+import { DEFAULT_SETTINGS } from './domain/model';
 import { AdaptersContext } from './hooks/useAdapters';
 import { useAppLaunch } from './hooks/useAppLaunch';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -32,8 +33,8 @@ export function App({ adapters, initialSafeAreaMetrics }: AppProps) {
         )}
         {launch.status === 'failed' && (
           <AppearanceProvider
-            themeColor="coral"
-            darkMode="system"
+            themeColor={DEFAULT_SETTINGS.themeColor}
+            darkMode={DEFAULT_SETTINGS.darkMode}
             localization={launch.localization}
           >
             <RecoveryScreen error={launch.error} onRetry={retryLaunch} />

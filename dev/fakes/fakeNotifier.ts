@@ -4,7 +4,7 @@ import type { Notifier, PermissionStatus } from '../../src/platform/notifier';
 import { createEmitter } from './emitter';
 
 /** The limit of iOS, which drops further notifications without an error. */
-export const MAX_PENDING_NOTIFICATION_COUNT = 64;
+const MAX_PENDING_NOTIFICATION_COUNT = 64;
 
 /** A daily notification has `time`, and a one-shot notification has `instant`. */
 export interface FakeNotification {

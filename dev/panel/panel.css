@@ -1,4 +1,4 @@
-.workbench {
+.panel-layout {
   --surface: light-dark(#fdfcfb, #24211e);
   --control: light-dark(#f5f1ed, #3a3732);
   --border: light-dark(#e0d9d2, #443f3a);

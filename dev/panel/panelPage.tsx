@@ -1,7 +1,7 @@
 import type { PreviewQuery } from '../previewQuery';
 import './panel.css';
-import { Workbench } from './Workbench';
+import { PanelLayout } from './PanelLayout';
 
 export function createPage(query: PreviewQuery) {
-  return <Workbench initialQuery={query} />;
+  return <PanelLayout initialQuery={query} />;
 }

@@ -1,6 +1,6 @@
+import { EMPTY_RECORDS } from '../../src/domain/backup/diaryRecords';
 import {
   DEFAULT_SETTINGS,
-  EMPTY_SUPPORT_PLAN,
   type Diary,
   type Settings,
 } from '../../src/domain/model';
@@ -10,16 +10,7 @@ export type DiaryOverrides = Partial<Omit<Diary, 'settings'>> & {
 };
 
 const EMPTY_DIARY: Diary = {
-  periods: [],
-  trackingPauses: [],
-  moodEntries: [],
-  symptomEntries: [],
-  symptomFreeDays: [],
-  dayNotes: [],
-  checkInRatings: [],
-  treatments: [],
-  reminders: [],
-  supportPlan: EMPTY_SUPPORT_PLAN,
+  ...EMPTY_RECORDS,
   settings: { ...DEFAULT_SETTINGS, privacyNoteDismissed: true },
 };
 

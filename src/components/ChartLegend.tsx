@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 import { AppText } from './AppText';
 
-export interface LegendEntry {
+interface LegendEntry {
   label: string;
   mark: ReactNode;
 }

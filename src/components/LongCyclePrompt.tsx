@@ -6,8 +6,7 @@ import {
   type LongInterval,
 } from '../domain/cycle';
 import type { PeriodRecord } from '../domain/model';
-import { useAppStore } from '../hooks/useAppStore';
-import { useCycleOptions } from '../hooks/useCycleOptions';
+import { useCycleHistory } from '../hooks/useCycleHistory';
 import { useLocalization } from '../hooks/useLocalization';
 import { usePeriodWrites } from '../hooks/usePeriodWrites';
 import { useSheet, type SheetState } from '../hooks/useSheet';
@@ -67,9 +66,7 @@ function LongCycleSheet({
 /** Asks whether a period went unlogged in an unusually long cycle. Shows nothing without one. */
 export function LongCyclePrompt() {
   const { t } = useLocalization();
-  const periods = useAppStore(state => state.periods);
-  const currentDate = useAppStore(state => state.currentDate);
-  const options = useCycleOptions();
+  const { periods, options, currentDate } = useCycleHistory();
   const sheet = useSheet<LongInterval<PeriodRecord>>();
   const interval = useMemo(
     () => findLongInterval(periods, options),

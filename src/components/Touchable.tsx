@@ -13,7 +13,7 @@ export const HapticCueContext = createContext<(() => void) | null>(null);
 /** Extends a 44-point control to Android's 48. */
 const DEFAULT_HIT_SLOP = 2;
 
-export interface TouchableProps extends Omit<
+interface TouchableProps extends Omit<
   PressableProps,
   'style' | 'onPress' | 'onLongPress'
 > {

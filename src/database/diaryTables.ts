@@ -1,5 +1,5 @@
 import { getEarlierDate, type LocalDate } from '../domain/date';
-import { TABLE_NAMES, type Diary } from '../domain/model';
+import { ENTRY_TABLE_NAMES, TABLE_NAMES, type Diary } from '../domain/model';
 import type { Database } from './database';
 
 export function readDiary(database: Database): Diary {
@@ -37,14 +37,6 @@ export function writeDiary(database: Database, diary: Diary): void {
 export function clearDiary(database: Database): void {
   TABLE_NAMES.forEach(tableName => database[tableName].removeAll());
 }
-
-export const ENTRY_TABLE_NAMES = [
-  'moodEntries',
-  'symptomEntries',
-  'symptomFreeDays',
-  'dayNotes',
-  'checkInRatings',
-] as const;
 
 /** Returns the date of the oldest entry of any kind, or null if there is none. */
 export function getFirstEntryDate(database: Database): LocalDate | null {

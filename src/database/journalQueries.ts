@@ -1,16 +1,8 @@
 import type { LocalDate } from '../domain/date';
 import type { JournalCriteria, JournalDay } from '../domain/journal';
+import { ENTRY_TABLE_NAMES, type EntryTableName } from '../domain/model';
 import { sanitizeText, toSearchText } from '../domain/text';
 import type { SqlConnection, SqlValue } from '../platform/sqlDriver';
-
-export const JOURNAL_TABLES = [
-  'moodEntries',
-  'symptomEntries',
-  'dayNotes',
-  'symptomFreeDays',
-  'checkInRatings',
-] as const;
-type JournalTable = (typeof JOURNAL_TABLES)[number];
 
 interface Condition {
   sql: string;
@@ -18,7 +10,7 @@ interface Condition {
 }
 
 /** The rows to show, by table. A table without a condition shows none. */
-type TableConditions = Partial<Record<JournalTable, Condition>>;
+type TableConditions = Partial<Record<EntryTableName, Condition>>;
 
 const ANY_ROW: Condition = { sql: 'TRUE', parameters: [] };
 
@@ -86,7 +78,7 @@ export function createJournalQueries(connection: SqlConnection) {
     /** Returns the newest `limit` dates that have a matching entry, newest first. */
     listDates(criteria: JournalCriteria, limit: number): LocalDate[] {
       const { listed } = createConditions(criteria);
-      const selects = JOURNAL_TABLES.flatMap(table => {
+      const selects = ENTRY_TABLE_NAMES.flatMap(table => {
         const condition = listed[table];
         return condition
           ? {
@@ -105,7 +97,7 @@ export function createJournalQueries(connection: SqlConnection) {
     readDay(date: LocalDate, criteria: JournalCriteria): JournalDay {
       const { shown } = createConditions(criteria);
       function selectRows<Row>(
-        table: JournalTable,
+        table: EntryTableName,
         columns: string,
         orderBy: string,
       ): Row[] {

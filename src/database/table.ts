@@ -13,6 +13,10 @@ interface TableDefinition<Row> {
   orderBy: string;
 }
 
+export type Table<Row extends Record<keyof Row, SqlValue>> = ReturnType<
+  typeof createTable<Row>
+>;
+
 /** The statements that all repositories share. Values are always bound as parameters. */
 export function createTable<Row extends Record<keyof Row, SqlValue>>(
   connection: SqlConnection,

@@ -1,18 +1,11 @@
 import { useCallback, useMemo } from 'react';
 import type { Database } from '../database/database';
 import { toDayRange, type LocalDate } from '../domain/date';
-import type { Diary } from '../domain/model';
+import type { Diary, EntryTableName } from '../domain/model';
 import { useDiaryQuery } from './useDiaryQuery';
 
-type DatedTableName =
-  | 'moodEntries'
-  | 'symptomEntries'
-  | 'symptomFreeDays'
-  | 'dayNotes'
-  | 'checkInRatings';
-
 /** Returns the records that `tableName` holds for `date`. */
-export function useDayRecords<Name extends DatedTableName>(
+export function useDayRecords<Name extends EntryTableName>(
   tableName: Name,
   date: LocalDate,
 ): Diary[Name] {

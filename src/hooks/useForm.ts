@@ -3,17 +3,17 @@ import { useAttemptWrite } from './useAttemptWrite';
 import { useFormExit } from './useFormExit';
 
 /**
- * Holds an editor's values. `saveValues` returns a validation issue, or null once it has saved.
+ * Holds an editor's values. `saveValues` returns a validation problem, or null once it has saved.
  * The form closes only after a successful write, so a failure keeps what the user typed.
  */
-export function useForm<Values extends object, Issue>(
+export function useForm<Values extends object, Problem>(
   getInitialValues: () => Values,
-  saveValues: (values: Values) => Issue | null,
+  saveValues: (values: Values) => Problem | null,
 ) {
   const attemptWrite = useAttemptWrite();
   const [initialValues] = useState(getInitialValues);
   const [values, setValues] = useState(initialValues);
-  const [issue, setIssue] = useState<Issue | null>(null);
+  const [problem, setProblem] = useState<Problem | null>(null);
   // Compared by content, because a value such as a mood is a new object after every choice.
   const formExit = useFormExit(
     JSON.stringify(values) !== JSON.stringify(initialValues),
@@ -21,17 +21,17 @@ export function useForm<Values extends object, Issue>(
 
   return {
     values,
-    issue,
+    problem,
     formExit,
     changeValues(changes: Partial<Values>): void {
       setValues(currentValues => ({ ...currentValues, ...changes }));
-      setIssue(null);
+      setProblem(null);
     },
     submitForm: () =>
       attemptWrite(() => {
-        const saveIssue = saveValues(values);
-        setIssue(saveIssue);
-        if (saveIssue === null) {
+        const saveProblem = saveValues(values);
+        setProblem(saveProblem);
+        if (saveProblem === null) {
           formExit.exitForm();
         }
       }),

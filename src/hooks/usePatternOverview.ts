@@ -2,14 +2,11 @@ import { useCallback } from 'react';
 import type { Database } from '../database/database';
 import type { PatternOverview } from '../domain/pattern';
 import { PATTERN_TABLES, readPatternOverview } from '../services/readPatterns';
-import { useAppStore } from './useAppStore';
-import { useCycleOptions } from './useCycleOptions';
+import { useCycleHistory } from './useCycleHistory';
 import { useDeferredDiaryQuery } from './useDiaryQuery';
 
 export function usePatternOverview(): PatternOverview {
-  const periods = useAppStore(state => state.periods);
-  const currentDate = useAppStore(state => state.currentDate);
-  const options = useCycleOptions();
+  const { periods, options, currentDate } = useCycleHistory();
   const runQuery = useCallback(
     (database: Database) =>
       readPatternOverview(database, periods, currentDate, options),

@@ -56,7 +56,7 @@ export function getCycleDayText(
 }
 
 /** "Likely between 24 March and 28 March" */
-export function getLikelyRangeText(
+function getLikelyRangeText(
   { earliestDate, latestDate }: PredictionRange,
   { t, formatDate }: Localization,
 ): string {

@@ -2,6 +2,7 @@ import type { LocalDate } from '../../domain/date';
 import type { CheckInItem, CheckInRating } from '../../domain/model';
 import type { SqlConnection } from '../../platform/sqlDriver';
 import { createTable } from '../table';
+import { createEntryOperations } from './operations';
 
 export function createCheckInRatingRepository(connection: SqlConnection) {
   const table = createTable<CheckInRating>(connection, {
@@ -11,12 +12,8 @@ export function createCheckInRatingRepository(connection: SqlConnection) {
     orderBy: 'date, item',
   });
   return {
-    listAll: () => table.selectRows(),
-    listInRange: table.selectDateRange,
-    getFirstDate: table.selectFirstDate,
-    save: table.saveRow,
+    ...createEntryOperations(table),
     remove: (date: LocalDate, item: CheckInItem) =>
       table.deleteRows('date = ? AND item = ?', [date, item]),
-    removeAll: () => table.deleteRows(),
   };
 }

@@ -3,6 +3,7 @@ import type { DayNote } from '../../domain/model';
 import { toSearchText } from '../../domain/text';
 import type { SqlConnection } from '../../platform/sqlDriver';
 import { createTable } from '../table';
+import { createEntryOperations } from './operations';
 
 export function createDayNoteRepository(connection: SqlConnection) {
   const table = createTable<DayNote>(connection, {
@@ -13,11 +14,7 @@ export function createDayNoteRepository(connection: SqlConnection) {
     orderBy: 'date',
   });
   return {
-    listAll: () => table.selectRows(),
-    listInRange: table.selectDateRange,
-    getFirstDate: table.selectFirstDate,
-    save: table.saveRow,
+    ...createEntryOperations(table),
     remove: (date: LocalDate) => table.deleteRows('date = ?', [date]),
-    removeAll: () => table.deleteRows(),
   };
 }

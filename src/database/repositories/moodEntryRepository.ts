@@ -2,6 +2,7 @@ import type { MoodEntry } from '../../domain/model';
 import { toSearchText } from '../../domain/text';
 import type { SqlConnection } from '../../platform/sqlDriver';
 import { createTable } from '../table';
+import { createEntryOperations } from './operations';
 
 export function createMoodEntryRepository(connection: SqlConnection) {
   const table = createTable<MoodEntry>(connection, {
@@ -22,13 +23,8 @@ export function createMoodEntryRepository(connection: SqlConnection) {
     orderBy: 'date, recordedAt, rowid',
   });
   return {
-    listAll: () => table.selectRows(),
-    /** Oldest first. */
-    listInRange: table.selectDateRange,
+    ...createEntryOperations(table),
     findById: (id: string) => table.selectRows('id = ?', [id])[0] ?? null,
-    getFirstDate: table.selectFirstDate,
-    save: table.saveRow,
     remove: (id: string) => table.deleteRows('id = ?', [id]),
-    removeAll: () => table.deleteRows(),
   };
 }

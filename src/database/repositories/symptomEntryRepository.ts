@@ -2,6 +2,7 @@ import type { LocalDate } from '../../domain/date';
 import type { Symptom, SymptomEntry } from '../../domain/model';
 import type { SqlConnection } from '../../platform/sqlDriver';
 import { createTable } from '../table';
+import { createEntryOperations } from './operations';
 
 export function createSymptomEntryRepository(connection: SqlConnection) {
   const table = createTable<SymptomEntry>(connection, {
@@ -11,12 +12,8 @@ export function createSymptomEntryRepository(connection: SqlConnection) {
     orderBy: 'date, symptom',
   });
   return {
-    listAll: () => table.selectRows(),
-    listInRange: table.selectDateRange,
-    getFirstDate: table.selectFirstDate,
-    save: table.saveRow,
+    ...createEntryOperations(table),
     remove: (date: LocalDate, symptom: Symptom) =>
       table.deleteRows('date = ? AND symptom = ?', [date, symptom]),
-    removeAll: () => table.deleteRows(),
   };
 }

@@ -2,6 +2,7 @@ import type { LocalDate } from '../../domain/date';
 import type { SymptomFreeDay } from '../../domain/model';
 import type { SqlConnection } from '../../platform/sqlDriver';
 import { createTable } from '../table';
+import { createEntryOperations } from './operations';
 
 export function createSymptomFreeDayRepository(connection: SqlConnection) {
   const table = createTable<SymptomFreeDay>(connection, {
@@ -11,11 +12,7 @@ export function createSymptomFreeDayRepository(connection: SqlConnection) {
     orderBy: 'date',
   });
   return {
-    listAll: () => table.selectRows(),
-    listInRange: table.selectDateRange,
-    getFirstDate: table.selectFirstDate,
-    save: table.saveRow,
+    ...createEntryOperations(table),
     remove: (date: LocalDate) => table.deleteRows('date = ?', [date]),
-    removeAll: () => table.deleteRows(),
   };
 }

@@ -1,6 +1,7 @@
 import type { TrackingPause } from '../../domain/model';
 import type { SqlConnection } from '../../platform/sqlDriver';
 import { createTable } from '../table';
+import { createRecordOperations } from './operations';
 
 export function createTrackingPauseRepository(connection: SqlConnection) {
   const table = createTable<TrackingPause>(connection, {
@@ -9,10 +10,5 @@ export function createTrackingPauseRepository(connection: SqlConnection) {
     key: 'id',
     orderBy: 'startDate, id',
   });
-  return {
-    listAll: () => table.selectRows(),
-    save: table.saveRow,
-    remove: (id: string) => table.deleteRows('id = ?', [id]),
-    removeAll: () => table.deleteRows(),
-  };
+  return createRecordOperations(table);
 }

@@ -1,5 +1,10 @@
 import { getEarlierDate, getLaterDate, type DateRange } from '../date';
-import { EMPTY_SUPPORT_PLAN, type Diary, type SupportPlan } from '../model';
+import {
+  EMPTY_SUPPORT_PLAN,
+  ENTRY_TABLE_NAMES,
+  hasSupportPlan,
+  type Diary,
+} from '../model';
 
 /** Everything that the user recorded, as opposed to configured. */
 export type DiaryRecords = Omit<Diary, 'settings'>;
@@ -23,10 +28,6 @@ export const RECORD_TABLE_NAMES = Object.keys(
   EMPTY_RECORDS,
 ) as RecordTableName[];
 
-export function hasSupportPlan(supportPlan: SupportPlan): boolean {
-  return Object.values(supportPlan).some(Boolean);
-}
-
 export function countRecords(records: DiaryRecords): RecordCounts {
   return Object.fromEntries(
     RECORD_TABLE_NAMES.map(name => [
@@ -49,13 +50,9 @@ export function getRecordDateRange(records: DiaryRecords): DateRange | null {
       startDate,
       endDate ?? startDate,
     ]),
-    ...[
-      records.moodEntries,
-      records.symptomEntries,
-      records.symptomFreeDays,
-      records.dayNotes,
-      records.checkInRatings,
-    ].flatMap(entries => entries.map(entry => entry.date)),
+    ...ENTRY_TABLE_NAMES.flatMap(name =>
+      records[name].map(entry => entry.date),
+    ),
   ];
   return dates.length === 0
     ? null

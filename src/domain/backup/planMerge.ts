@@ -3,6 +3,7 @@ import { findPeriodIndex } from '../cycle/periodSearch';
 import type { SkippedItem, SkipReason } from '../import/types';
 import {
   EMPTY_SUPPORT_PLAN,
+  hasSupportPlan,
   MAX_REMINDER_COUNT,
   type PeriodRecord,
   type Reminder,
@@ -10,7 +11,7 @@ import {
 } from '../model';
 import { LAST_DATE } from './backupFormat';
 import type { ListTableName, Row } from './backupSchema';
-import { hasSupportPlan, type DiaryRecords } from './diaryRecords';
+import type { DiaryRecords } from './diaryRecords';
 import { listUniqueKeys } from './uniqueKeys';
 
 export interface MergePlan {
@@ -36,7 +37,7 @@ function isOverlapping(first: TrackingPause, second: TrackingPause): boolean {
   );
 }
 
-function describeReminder({ time, message, cycleWindow }: Reminder): string {
+function getReminderKey({ time, message, cycleWindow }: Reminder): string {
   return [
     time,
     cycleWindow?.daysBeforePeriod,
@@ -121,9 +122,7 @@ export function planMerge(
   const symptomFreeDates = new Set(
     existing.symptomFreeDays.map(day => day.date),
   );
-  const reminderDescriptions = new Set(
-    existing.reminders.map(describeReminder),
-  );
+  const reminderKeys = new Set(existing.reminders.map(getReminderKey));
   const [supportPlan = EMPTY_SUPPORT_PLAN] = skipWhere(
     [incoming.supportPlan].filter(hasSupportPlan),
     'alreadyInDiary',
@@ -152,7 +151,7 @@ export function planMerge(
     treatments: selectNewRows('treatments'),
     reminders: skipWhere(
       selectNewRows('reminders', reminder =>
-        reminderDescriptions.has(describeReminder(reminder)),
+        reminderKeys.has(getReminderKey(reminder)),
       ),
       'reminderLimit',
       (_, index) => existing.reminders.length + index >= MAX_REMINDER_COUNT,

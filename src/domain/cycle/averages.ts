@@ -1,14 +1,9 @@
+import { getMean } from '../mean';
 import { sortPeriods, type CyclePeriod } from './periodSearch';
 import { listRecentPeriodLengths } from './recentLengths';
 
 export const DEFAULT_PERIOD_LENGTH = 5;
 export const REQUIRED_PERIOD_COUNT = 3;
-
-function getRoundedMean(values: readonly number[]): number {
-  return Math.round(
-    values.reduce((sum, value) => sum + value, 0) / values.length,
-  );
-}
 
 /** Returns null for fewer than 2 `cycleLengths`. */
 export function averageCycleLengths(
@@ -16,13 +11,13 @@ export function averageCycleLengths(
 ): number | null {
   return cycleLengths.length < REQUIRED_PERIOD_COUNT - 1
     ? null
-    : getRoundedMean(cycleLengths);
+    : Math.round(getMean(cycleLengths));
 }
 
 export function averagePeriodLengths(periodLengths: readonly number[]): number {
   return periodLengths.length === 0
     ? DEFAULT_PERIOD_LENGTH
-    : getRoundedMean(periodLengths);
+    : Math.round(getMean(periodLengths));
 }
 
 /** The rounded mean of the last 6 closed periods, or 5 with none. */

@@ -2,7 +2,7 @@ import { getDaysBetween, type LocalDate } from '../date';
 import { DEFAULT_CYCLE_OPTIONS, type CycleOptions } from './cycleOptions';
 import { sortPeriods, type CyclePeriod } from './periodSearch';
 
-export const MIN_CYCLE_LENGTH = 15;
+const MIN_CYCLE_LENGTH = 15;
 export const MAX_CYCLE_LENGTH = 60;
 
 /** Only `valid` intervals count toward the average. `irregular` means a length outside 15 to 60 days. */

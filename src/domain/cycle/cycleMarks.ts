@@ -23,15 +23,18 @@ export interface CycleMark {
 }
 
 /** Epoch days, both included. It is empty when `lastDay` precedes `firstDay`. */
-type DaySpan = readonly [firstDay: number, lastDay: number];
+type EpochDaySpan = readonly [firstDay: number, lastDay: number];
 
 interface MarkSpans {
-  filled: DaySpan[];
-  hatched: DaySpan[];
-  tinted: DaySpan[];
+  filled: EpochDaySpan[];
+  hatched: EpochDaySpan[];
+  tinted: EpochDaySpan[];
 }
 
-function includesDay(spans: readonly DaySpan[], epochDay: number): boolean {
+function includesDay(
+  spans: readonly EpochDaySpan[],
+  epochDay: number,
+): boolean {
   return spans.some(span => span[0] <= epochDay && epochDay <= span[1]);
 }
 

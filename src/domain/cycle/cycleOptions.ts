@@ -1,9 +1,21 @@
-import type { LocalDate } from '../date';
-import { DEFAULT_SETTINGS, type TrackingPause } from '../model';
+import { toDayRange, type DateRange, type LocalDate } from '../date';
+import {
+  DEFAULT_SETTINGS,
+  type PeriodRecord,
+  type TrackingPause,
+} from '../model';
 
 export interface CycleOptions {
   pmsWindowDays: number;
   trackingPauses: readonly Pick<TrackingPause, 'startDate' | 'endDate'>[];
+}
+
+/** Everything that cycle calculations read. */
+export interface CycleHistory {
+  /** By ascending start. */
+  periods: readonly PeriodRecord[];
+  options: CycleOptions;
+  currentDate: LocalDate;
 }
 
 export const DEFAULT_CYCLE_OPTIONS: CycleOptions = {
@@ -12,14 +24,22 @@ export const DEFAULT_CYCLE_OPTIONS: CycleOptions = {
 };
 
 /** A pause includes its `startDate` and excludes its `endDate`, the day tracking resumed. */
-export function isTrackingPaused(
-  date: LocalDate,
+export function overlapsPause(
+  range: DateRange,
   { trackingPauses }: CycleOptions,
 ): boolean {
   return trackingPauses.some(
     ({ startDate, endDate }) =>
-      startDate <= date && (endDate === null || date < endDate),
+      startDate <= range.endDate &&
+      (endDate === null || endDate > range.startDate),
   );
+}
+
+export function isTrackingPaused(
+  date: LocalDate,
+  options: CycleOptions,
+): boolean {
+  return overlapsPause(toDayRange(date), options);
 }
 
 /** Returns the open pause, and any ended one that includes `date` again after westward travel or a clock change. */

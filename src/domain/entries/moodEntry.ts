@@ -19,7 +19,7 @@ export interface MoodDraft extends Mood, LocalDateTime {
   note: string;
 }
 
-export type MoodIssue = 'noteTooLong' | 'futureTime';
+export type MoodProblem = 'noteTooLong' | 'futureTime';
 
 /** Returns the clock time at which the entry was recorded, wherever the device is now. */
 export function getEntryTime(entry: MoodEntry): LocalTime {
@@ -71,7 +71,7 @@ export function validateMoodEntry(
   entry: MoodEntry,
   originalEntry: MoodEntry | null,
   now: ZonedDateTime,
-): MoodIssue | null {
+): MoodProblem | null {
   if (!isWithinLength(entry.note, MAX_MOOD_NOTE_LENGTH)) {
     return 'noteTooLong';
   }

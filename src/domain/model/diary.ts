@@ -36,3 +36,13 @@ export const TABLE_NAMES: readonly TableName[] = [
   'supportPlan',
   'settings',
 ];
+
+/** The tables whose rows belong to one date. */
+export const ENTRY_TABLE_NAMES = [
+  'moodEntries',
+  'symptomEntries',
+  'symptomFreeDays',
+  'dayNotes',
+  'checkInRatings',
+] as const;
+export type EntryTableName = (typeof ENTRY_TABLE_NAMES)[number];

@@ -14,3 +14,7 @@ export const EMPTY_SUPPORT_PLAN: SupportPlan = {
   contactPhone: '',
   planText: '',
 };
+
+export function hasSupportPlan(supportPlan: SupportPlan): boolean {
+  return Object.values(supportPlan).some(Boolean);
+}

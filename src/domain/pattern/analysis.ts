@@ -1,3 +1,4 @@
+import { getMean } from '../mean';
 import {
   classifyWindows,
   getRatingThresholds,
@@ -194,8 +195,7 @@ export function getOverallVerdict(
 /** Returns the mean of the known values, or null if there is none. */
 export function getMeanOfKnown(values: readonly DayValue[]): number | null {
   const knownValues = values.filter(value => value !== null);
-  const sum = knownValues.reduce((total, value) => total + value, 0);
-  return knownValues.length === 0 ? null : sum / knownValues.length;
+  return knownValues.length === 0 ? null : getMean(knownValues);
 }
 
 /** Returns the mean over the cycles for each of days −14 to 10. */

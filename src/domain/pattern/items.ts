@@ -11,7 +11,7 @@ export type PatternItem = 'anger' | SymptomItem | RatingItem;
 type SymptomItem = `symptoms.${Symptom}`;
 type RatingItem = `checkInItems.${CheckInItem}`;
 
-export const SYMPTOM_ITEMS = SYMPTOMS.map(
+const SYMPTOM_ITEMS = SYMPTOMS.map(
   (symptom): SymptomItem => `symptoms.${symptom}`,
 );
 export const RATING_ITEMS = CHECK_IN_ITEMS.map(

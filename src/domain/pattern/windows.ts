@@ -2,6 +2,7 @@ import {
   DEFAULT_CYCLE_OPTIONS,
   getCycleStatus,
   listCycleIntervals,
+  overlapsPause,
   sortPeriods,
   type CycleInterval,
   type CycleOptions,
@@ -71,21 +72,10 @@ function isUsableInterval(interval: CycleInterval | undefined): boolean {
   );
 }
 
-/** Covers the first and the last start, which have no interval on one side. */
-function overlapsPause(
-  range: DateRange,
-  { trackingPauses }: CycleOptions,
-): boolean {
-  return trackingPauses.some(
-    ({ startDate, endDate }) =>
-      startDate <= range.endDate &&
-      (endDate === null || endDate > range.startDate),
-  );
-}
-
 /**
  * Returns the windows around the logged starts, oldest first. A window takes days from the
  * cycles on both sides of its start, so an excluded, paused or short cycle removes two windows.
+ * The first and the last start have no interval on one side, so pauses are also checked by range.
  */
 export function listPeriodWindows(
   periods: readonly CyclePeriod[],

@@ -12,10 +12,10 @@ import { getCycleWindowRange } from './cycleWindow';
 import { getNextOccurrence } from './nextOccurrence';
 
 /** iOS keeps at most 64 pending notifications and silently drops the rest. */
-export const MAX_PENDING_NOTIFICATION_COUNT = 60;
+const MAX_PENDING_NOTIFICATION_COUNT = 60;
 
 /** How late Android can deliver an inexact alarm. */
-const MAX_DELIVERY_DELAY = 60 * MILLISECONDS_PER_MINUTE;
+const MAX_DELIVERY_DELAY_MILLISECONDS = 60 * MILLISECONDS_PER_MINUTE;
 
 const CHECKSUM_MODULUS = 2 ** 31 - 1;
 
@@ -73,8 +73,11 @@ function planDailyNotification(
     instant,
     repeatsDaily: true,
     isDue:
-      getNextOccurrence(time, currentInstant - MAX_DELIVERY_DELAY, timeZone) <=
-      currentInstant,
+      getNextOccurrence(
+        time,
+        currentInstant - MAX_DELIVERY_DELAY_MILLISECONDS,
+        timeZone,
+      ) <= currentInstant,
   };
 }
 
@@ -89,7 +92,9 @@ function planCycleNotifications(
   }
   return listDates(getCycleWindowRange(cycleWindow, predictedStart))
     .map(date => toInstant({ date, time }, timeZone))
-    .filter(instant => instant > currentInstant - MAX_DELIVERY_DELAY)
+    .filter(
+      instant => instant > currentInstant - MAX_DELIVERY_DELAY_MILLISECONDS,
+    )
     .map(instant => ({
       ...describeNotification(reminder, String(instant), inputs),
       instant,

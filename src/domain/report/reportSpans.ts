@@ -1,7 +1,7 @@
 import {
   listCycleIntervals,
+  type CycleHistory,
   type CycleIntervalStatus,
-  type CycleOptions,
   type CyclePeriod,
 } from '../cycle';
 import {
@@ -24,13 +24,6 @@ export interface ReportSpan {
   /** The period that starts the cycle, or null for a month. */
   period: CyclePeriod | null;
   status: CycleIntervalStatus | 'unfinished';
-}
-
-export interface CycleHistory {
-  /** By ascending start. */
-  periods: readonly CyclePeriod[];
-  options: CycleOptions;
-  currentDate: LocalDate;
 }
 
 export function getSpanKind(spans: readonly ReportSpan[]): 'cycle' | 'month' {

@@ -1,3 +1,4 @@
+import { getMean } from '../mean';
 import type { Mood, MoodKind } from '../model';
 
 /** The mean level over the entries of `kind`, to one decimal place with halves rounded up. Null without any. */
@@ -5,9 +6,9 @@ export function getAverageLevel(
   moods: readonly Mood[],
   kind: MoodKind,
 ): number | null {
-  const entries = moods.filter(mood => mood.kind === kind);
-  const sum = entries.reduce((total, { level }) => total + level, 0);
-  return entries.length === 0
-    ? null
-    : Math.round((10 * sum) / entries.length) / 10;
+  // Scaling each level first keeps an exact half exact.
+  const tenths = moods
+    .filter(mood => mood.kind === kind)
+    .map(({ level }) => 10 * level);
+  return tenths.length === 0 ? null : Math.round(getMean(tenths)) / 10;
 }

@@ -6,7 +6,7 @@ import {
 } from '../model';
 import { isWithinLength } from '../text';
 
-export type SupportPlanIssue = 'textTooLong' | 'invalidPhone';
+export type SupportPlanProblem = 'textTooLong' | 'invalidPhone';
 
 const PHONE_NUMBER_PATTERN = /^\+?[\d\s()./-]*\d[\d\s()./-]*$/;
 
@@ -19,7 +19,7 @@ export function validateSupportPlan({
   contactName,
   contactPhone,
   planText,
-}: SupportPlan): SupportPlanIssue | null {
+}: SupportPlan): SupportPlanProblem | null {
   if (
     !isWithinLength(contactName, MAX_CONTACT_NAME_LENGTH) ||
     !isWithinLength(contactPhone, MAX_CONTACT_PHONE_LENGTH) ||

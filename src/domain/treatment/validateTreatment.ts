@@ -7,14 +7,15 @@ import { isWithinLength } from '../text';
 
 export type TreatmentDraft = Omit<Treatment, 'id'>;
 
-export type TreatmentIssue = 'nameRequired' | 'textTooLong' | 'endBeforeStart';
+export type TreatmentProblem =
+  'nameRequired' | 'textTooLong' | 'endBeforeStart';
 
 export function validateTreatment({
   name,
   dose,
   startDate,
   endDate,
-}: TreatmentDraft): TreatmentIssue | null {
+}: TreatmentDraft): TreatmentProblem | null {
   if (name === '') {
     return 'nameRequired';
   }

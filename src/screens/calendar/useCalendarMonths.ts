@@ -1,33 +1,29 @@
 import { useMemo, useState } from 'react';
-import type { Database } from '../../database/database';
+import { getFirstEntryDate } from '../../database/diaryTables';
 import { listCalendarMonths } from '../../domain/calendar';
 import {
   getEarlierDate,
   getMonthStart,
   type LocalDate,
 } from '../../domain/date';
+import { ENTRY_TABLE_NAMES } from '../../domain/model';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useDiaryQuery } from '../../hooks/useDiaryQuery';
-
-const ENTRY_TABLES = ['moodEntries', 'symptomEntries', 'dayNotes'] as const;
 
 interface MonthSelection {
   month: LocalDate;
   selectedOn: LocalDate;
 }
 
-function listFirstEntryDates(database: Database): (LocalDate | null)[] {
-  return ENTRY_TABLES.map(tableName => database[tableName].getFirstDate());
-}
-
 /** The months that can be paged through, and the one that is shown. */
 export function useCalendarMonths() {
   const currentDate = useAppStore(state => state.currentDate);
   const firstPeriodDate = useAppStore(state => state.periods[0]?.startDate);
-  const firstEntryDates = useDiaryQuery(ENTRY_TABLES, listFirstEntryDates);
-  const firstRecordDate = [firstPeriodDate, ...firstEntryDates]
-    .map(date => date ?? currentDate)
-    .reduce(getEarlierDate);
+  const firstEntryDate = useDiaryQuery(ENTRY_TABLE_NAMES, getFirstEntryDate);
+  const firstRecordDate = getEarlierDate(
+    firstPeriodDate ?? currentDate,
+    firstEntryDate ?? currentDate,
+  );
   const months = useMemo(
     () => listCalendarMonths(firstRecordDate, currentDate),
     [currentDate, firstRecordDate],

@@ -3,8 +3,7 @@ import type { Database } from '../../database/database';
 import { summarizeDays } from '../../domain/calendar';
 import { getCycleMarks, type CycleMark } from '../../domain/cycle';
 import { getMonthRange, type LocalDate } from '../../domain/date';
-import { useAppStore } from '../../hooks/useAppStore';
-import { useCycleOptions } from '../../hooks/useCycleOptions';
+import { useCycleHistory } from '../../hooks/useCycleHistory';
 import { useDiaryQuery } from '../../hooks/useDiaryQuery';
 
 const MARKED_TABLES = ['moodEntries', 'symptomEntries'] as const;
@@ -20,9 +19,7 @@ export interface CalendarDay extends Partial<CycleMark> {
 
 /** Returns a function that describes any date of `month`. */
 export function useMonthDays(month: LocalDate) {
-  const periods = useAppStore(state => state.periods);
-  const currentDate = useAppStore(state => state.currentDate);
-  const options = useCycleOptions();
+  const { periods, options, currentDate } = useCycleHistory();
 
   const marks = useMemo(
     () => getCycleMarks(periods, getMonthRange(month), currentDate, options),

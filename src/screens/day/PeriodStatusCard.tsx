@@ -3,10 +3,9 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { PhaseBadge } from '../../components/PhaseBadge';
 import { getCycleMarks, getDayPeriods } from '../../domain/cycle';
-import { countDays, type LocalDate } from '../../domain/date';
+import { countDays, toDayRange, type LocalDate } from '../../domain/date';
 import type { PeriodDates } from '../../domain/model';
-import { useAppStore } from '../../hooks/useAppStore';
-import { useCycleOptions } from '../../hooks/useCycleOptions';
+import { useCycleHistory } from '../../hooks/useCycleHistory';
 import { useCycleStatus } from '../../hooks/useCycleStatus';
 import { useLocalization } from '../../hooks/useLocalization';
 import { getCycleDayText } from '../../i18n/cycleText';
@@ -35,13 +34,15 @@ function getLoggedText(
 export function PeriodStatusCard({ date }: { date: LocalDate }) {
   const localization = useLocalization();
   const { t } = localization;
-  const periods = useAppStore(state => state.periods);
-  const currentDate = useAppStore(state => state.currentDate);
-  const options = useCycleOptions();
+  const { periods, options, currentDate } = useCycleHistory();
   const status = useCycleStatus(date);
 
-  const range = { startDate: date, endDate: date };
-  const mark = getCycleMarks(periods, range, currentDate, options).get(date);
+  const mark = getCycleMarks(
+    periods,
+    toDayRange(date),
+    currentDate,
+    options,
+  ).get(date);
   const dayPeriods = getDayPeriods(periods, date);
   const isFuture = date > currentDate;
 

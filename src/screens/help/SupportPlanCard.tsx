@@ -4,14 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { hasSupportPlan } from '../../domain/model';
 import { CallRow } from './CallRow';
 import { useSupportPlan } from './useSupportPlan';
 
 export function SupportPlanCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { contactName, contactPhone, planText } = useSupportPlan();
-  const isEmpty = !contactName && !contactPhone && !planText;
+  const plan = useSupportPlan();
+  const { contactName, contactPhone, planText } = plan;
+  const isEmpty = !hasSupportPlan(plan);
   return (
     <Card title={t('help.plan.title')}>
       {isEmpty && <AppText color="textMuted">{t('help.plan.empty')}</AppText>}

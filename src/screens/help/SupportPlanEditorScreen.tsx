@@ -14,7 +14,7 @@ export function SupportPlanEditorScreen() {
   const { t } = useTranslation();
   const savedPlan = useSupportPlan();
   const saveSupportPlan = useAppStore(state => state.saveSupportPlan);
-  const { values, issue, formExit, changeValues, submitForm } = useForm(
+  const { values, problem, formExit, changeValues, submitForm } = useForm(
     () => savedPlan,
     saveSupportPlan,
   );
@@ -37,7 +37,7 @@ export function SupportPlanEditorScreen() {
         inputMode="tel"
         label={t('help.plan.contactPhone')}
         maxLength={MAX_CONTACT_PHONE_LENGTH}
-        error={issue === 'invalidPhone' ? t('help.plan.invalidPhone') : null}
+        error={problem === 'invalidPhone' ? t('help.plan.invalidPhone') : null}
         value={values.contactPhone}
         onChangeText={contactPhone => changeValues({ contactPhone })}
       />

@@ -5,9 +5,9 @@ import { Card } from '../../components/Card';
 import { MoodEntryRow } from '../../components/MoodEntryRow';
 import { DividedList } from '../../components/RowGroup';
 import type { Database } from '../../database/database';
-import { JOURNAL_TABLES } from '../../database/journalQueries';
 import type { LocalDate } from '../../domain/date';
 import type { JournalCriteria } from '../../domain/journal';
+import { ENTRY_TABLE_NAMES } from '../../domain/model';
 import { useDiaryQuery } from '../../hooks/useDiaryQuery';
 import { spacing } from '../../theme';
 import {
@@ -31,7 +31,7 @@ export const JournalDayCard = memo(
       [criteria, date],
     );
     const { moodEntries, symptomEntries, dayNote, isSymptomFree, ratingCount } =
-      useDiaryQuery(JOURNAL_TABLES, readDay);
+      useDiaryQuery(ENTRY_TABLE_NAMES, readDay);
     const openDay = () => navigation.navigate('DayDetail', { date });
 
     return (

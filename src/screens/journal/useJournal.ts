@@ -1,7 +1,7 @@
 import { useCallback, useDeferredValue, useState } from 'react';
 import type { Database } from '../../database/database';
-import { JOURNAL_TABLES } from '../../database/journalQueries';
 import { ALL_ENTRIES, type JournalCriteria } from '../../domain/journal';
+import { ENTRY_TABLE_NAMES } from '../../domain/model';
 import { useDiaryQuery } from '../../hooks/useDiaryQuery';
 
 const DATES_PER_PAGE = 30;
@@ -23,10 +23,10 @@ export function useJournal() {
       database.journal.listDates(loaded.criteria, loaded.limit),
     [loaded],
   );
-  const dates = useDiaryQuery(JOURNAL_TABLES, listDates);
+  const dates = useDiaryQuery(ENTRY_TABLE_NAMES, listDates);
 
   return {
-    hasEntries: useDiaryQuery(JOURNAL_TABLES, hasAnyEntry),
+    hasEntries: useDiaryQuery(ENTRY_TABLE_NAMES, hasAnyEntry),
     criteria: request.criteria,
     /** The criteria that `dates` match. */
     loadedCriteria: loaded.criteria,

@@ -16,7 +16,7 @@ export function MoodEditorScreen({
   const currentDate = useAppStore(state => state.currentDate);
   const {
     values,
-    issue,
+    problem,
     originalEntry,
     formExit,
     changeValues,
@@ -40,7 +40,9 @@ export function MoodEditorScreen({
       }
       formExit={formExit}
       error={
-        issue && issue !== 'noteTooLong' ? t(`entries.editor.${issue}`) : null
+        problem && problem !== 'noteTooLong'
+          ? t(`entries.editor.${problem}`)
+          : null
       }
       onSave={submitForm}
       deletion={deletion ?? undefined}

@@ -4,6 +4,7 @@ import type { Language } from '../../domain/model';
 import { getPageSize, type ReportSpan } from '../../domain/report';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useCycleHistory } from '../../hooks/useCycleHistory';
 import { useDiaryQuery } from '../../hooks/useDiaryQuery';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -17,7 +18,6 @@ import {
   REPORT_TABLES,
 } from '../../services/report/readReport';
 import { renderReportHtml } from '../../services/report/renderReportHtml';
-import { useCycleHistory } from './useReportSpans';
 
 /** The choices last for one visit, so that notes are never shared because of an earlier choice. */
 export function useReport(availableSpans: readonly ReportSpan[]) {

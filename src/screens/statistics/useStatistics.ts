@@ -9,8 +9,7 @@ import {
   rankSymptomDays,
   type RangeMonthCount,
 } from '../../domain/statistics';
-import { useAppStore } from '../../hooks/useAppStore';
-import { useCycleOptions } from '../../hooks/useCycleOptions';
+import { useCycleHistory } from '../../hooks/useCycleHistory';
 import { useDiaryQuery } from '../../hooks/useDiaryQuery';
 import { useLocalization } from '../../hooks/useLocalization';
 
@@ -21,9 +20,7 @@ const STATISTICS_TABLES: readonly TableName[] = [
 
 /** Returns null for a range without entries. `phaseTable` is null while tracking is paused. */
 export function useStatistics(monthCount: RangeMonthCount) {
-  const periods = useAppStore(state => state.periods);
-  const currentDate = useAppStore(state => state.currentDate);
-  const options = useCycleOptions();
+  const { periods, options, currentDate } = useCycleHistory();
   const { firstWeekday } = useLocalization();
 
   const runQuery = useCallback(

@@ -3,11 +3,9 @@ import Download from 'lucide-react-native/icons/download';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import {
-  ENTRY_TABLE_NAMES,
-  getFirstEntryDate,
-} from '../../database/diaryTables';
+import { getFirstEntryDate } from '../../database/diaryTables';
 import { isBackupHintDue } from '../../domain/backup/backupHint';
+import { ENTRY_TABLE_NAMES } from '../../domain/model';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useDiaryQuery } from '../../hooks/useDiaryQuery';
 import { useLocalization } from '../../hooks/useLocalization';

@@ -24,7 +24,7 @@ export function TreatmentEditorScreen({
   const treatment = useTreatments().find(
     ({ id }) => id === params?.treatmentId,
   );
-  const { values, issue, formExit, changeValues, submitForm, writeAndExit } =
+  const { values, problem, formExit, changeValues, submitForm, writeAndExit } =
     useForm(
       (): TreatmentDraft =>
         treatment ?? {
@@ -54,7 +54,7 @@ export function TreatmentEditorScreen({
         label={t('treatments.name')}
         placeholder={t('treatments.namePlaceholder')}
         maxLength={MAX_TREATMENT_NAME_LENGTH}
-        error={issue === 'nameRequired' ? t('treatments.nameRequired') : null}
+        error={problem === 'nameRequired' ? t('treatments.nameRequired') : null}
         value={values.name}
         onChangeText={name => changeValues({ name })}
       />
@@ -87,7 +87,7 @@ export function TreatmentEditorScreen({
         <DateField
           label={t('treatments.endDate')}
           error={
-            issue === 'endBeforeStart' ? t('treatments.endBeforeStart') : null
+            problem === 'endBeforeStart' ? t('treatments.endBeforeStart') : null
           }
           value={values.endDate}
           onChange={endDate => changeValues({ endDate })}

@@ -1,13 +1,11 @@
-import { useCallback, useMemo } from 'react';
-import type { Database } from '../../database/database';
+import { useMemo } from 'react';
+import { getLatestEntry } from '../../domain/entries';
 import type { WidgetTimeline } from '../../domain/widget';
 import { useAppStore } from '../../hooks/useAppStore';
-import { useDiaryQuery } from '../../hooks/useDiaryQuery';
+import { useDayRecords } from '../../hooks/useDayRecords';
 import { useLocalization } from '../../hooks/useLocalization';
 import { createWidgetTimeline } from '../../services/widget/createWidgetTimeline';
-import { readLatestMood } from '../../services/widget/readLatestMood';
 
-const MOOD_TABLES = ['moodEntries'] as const;
 const PREVIEW_DAY_COUNT = 1;
 
 /** Returns the widget's timeline for today only. */
@@ -17,13 +15,7 @@ export function useWidgetTimeline(): WidgetTimeline {
   const settings = useAppStore(state => state.settings);
   const currentDate = useAppStore(state => state.currentDate);
   const localization = useLocalization();
-  const todayMood = useDiaryQuery(
-    MOOD_TABLES,
-    useCallback(
-      (database: Database) => readLatestMood(database, currentDate),
-      [currentDate],
-    ),
-  );
+  const todayMood = getLatestEntry(useDayRecords('moodEntries', currentDate));
   return useMemo(
     () =>
       createWidgetTimeline(

@@ -1,9 +1,6 @@
 import Papa from 'papaparse';
-import {
-  applyUtcOffset,
-  type LocalDate,
-  type LocalTime,
-} from '../../domain/date';
+import type { LocalDate, LocalTime } from '../../domain/date';
+import { getEntryTime } from '../../domain/entries';
 import { getMoodName, getSeverityLevel, type Diary } from '../../domain/model';
 import type { Localization } from '../../i18n/localization';
 
@@ -53,7 +50,7 @@ function listCsvRecords(diary: Diary, t: Localization['t']): CsvRecord[] {
     })),
     ...diary.moodEntries.map(entry => ({
       date: entry.date,
-      time: applyUtcOffset(entry.recordedAt, entry.utcOffsetMinutes).time,
+      time: getEntryTime(entry),
       type: t(`common.moodKinds.${entry.kind}`),
       name: t(`common.moods.${getMoodName(entry)}`),
       level: entry.level,

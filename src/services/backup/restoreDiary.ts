@@ -1,11 +1,9 @@
 import type { Database } from '../../database/database';
 import { clearDiary, readDiary, writeDiary } from '../../database/diaryTables';
 import { toRestoredDiary, type Backup } from '../../domain/backup/backupFormat';
-import {
-  hasSupportPlan,
-  type DiaryRecords,
-} from '../../domain/backup/diaryRecords';
+import type { DiaryRecords } from '../../domain/backup/diaryRecords';
 import { planMerge } from '../../domain/backup/planMerge';
+import { hasSupportPlan } from '../../domain/model';
 
 /** Adds what the diary lacks, and returns those records. Call it inside a transaction. */
 export function mergeIntoDiary(

@@ -34,7 +34,7 @@ export interface SyncResult {
 
 const latestSyncs = new WeakMap<Database, Promise<unknown>>();
 
-function limitDuration<Result>(call: Promise<Result>): Promise<Result> {
+function withNotifierTimeout<Result>(call: Promise<Result>): Promise<Result> {
   return withTimeout(call, NOTIFIER_TIMEOUT_MILLISECONDS);
 }
 
@@ -66,9 +66,9 @@ async function scheduleNotifications(
   for (const notification of notifications) {
     const { id, time, instant, message, repeatsDaily, isDue } = notification;
     if (repeatsDaily && !(isDue && pendingIds.includes(id))) {
-      await limitDuration(notifier.scheduleReminder(id, time, message));
+      await withNotifierTimeout(notifier.scheduleReminder(id, time, message));
     } else if (!repeatsDaily && !isDue) {
-      await limitDuration(notifier.scheduleOnce(id, instant, message));
+      await withNotifierTimeout(notifier.scheduleOnce(id, instant, message));
     }
   }
 }
@@ -80,9 +80,13 @@ async function runSync(
   const { notifier } = context.adapters;
   // Read first, so that a reminder enabled after a prompt is never judged by the status before it.
   const reminders = context.database.reminders.listAll();
-  const permissionStatus = await limitDuration(notifier.getPermissionStatus());
-  const canScheduleExactly = await limitDuration(notifier.canScheduleExactly());
-  const pendingIds = await limitDuration(notifier.listPendingIds());
+  const permissionStatus = await withNotifierTimeout(
+    notifier.getPermissionStatus(),
+  );
+  const canScheduleExactly = await withNotifierTimeout(
+    notifier.canScheduleExactly(),
+  );
+  const pendingIds = await withNotifierTimeout(notifier.listPendingIds());
 
   const plan =
     permissionStatus === 'granted'
@@ -91,11 +95,11 @@ async function runSync(
 
   for (const pendingId of pendingIds) {
     if (!plan.some(({ id }) => id === pendingId)) {
-      await limitDuration(notifier.cancelNotification(pendingId));
+      await withNotifierTimeout(notifier.cancelNotification(pendingId));
     }
   }
   if (plan.length > 0) {
-    await limitDuration(
+    await withNotifierTimeout(
       notifier.setChannelName(localization.t('reminders.title')),
     );
   }
@@ -147,7 +151,7 @@ export async function requestNotificationPermission(
   notifier: Notifier,
   { t }: Localization,
 ): Promise<PermissionStatus> {
-  await limitDuration(notifier.setChannelName(t('reminders.title')));
+  await withNotifierTimeout(notifier.setChannelName(t('reminders.title')));
   // No timeout: the system prompt waits for the user.
   return notifier.requestPermission();
 }

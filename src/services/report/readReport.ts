@@ -1,5 +1,5 @@
 import type { Database } from '../../database/database';
-import { getCycleMarks } from '../../domain/cycle';
+import { getCycleMarks, type CycleHistory } from '../../domain/cycle';
 import { addDays } from '../../domain/date';
 import type { TableName } from '../../domain/model';
 import {
@@ -16,7 +16,6 @@ import {
   countLateRatings,
   DEFAULT_REPORT_SPAN_COUNT,
   listReportNotes,
-  type CycleHistory,
   type Report,
   type ReportSection,
   type ReportSpan,

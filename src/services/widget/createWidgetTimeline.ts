@@ -32,7 +32,7 @@ import {
   type AdaptColor,
 } from './widgetStyle';
 
-export const TIMELINE_DAY_COUNT = 60;
+const TIMELINE_DAY_COUNT = 60;
 
 const FILL_OPACITY = 0.1;
 const INACTIVE_SEGMENT_OPACITY = 0.4;

@@ -1,7 +1,8 @@
+import { toDayRange } from '../../domain/date';
+import { getLatestEntry } from '../../domain/entries';
 import { withTimeout } from '../../platform/timeout';
 import type { Unsubscribe } from '../../platform/unsubscribe';
 import { createWidgetTimeline } from '../../services/widget/createWidgetTimeline';
-import { readLatestMood } from '../../services/widget/readLatestMood';
 import type { AppState, AppStore } from '../appStore';
 
 /** Keeps the work out of the frame that answers a tap, and merges a run of taps into one refresh. */
@@ -25,7 +26,9 @@ async function storeTimeline(state: AppState): Promise<void> {
     return widgetHost.clearTimeline();
   }
   try {
-    const todayMood = readLatestMood(state.database, state.currentDate);
+    const todayMood = getLatestEntry(
+      state.database.moodEntries.listInRange(toDayRange(state.currentDate)),
+    );
     await widgetHost.publishTimeline(
       JSON.stringify(createWidgetTimeline({ ...state, todayMood })),
     );

@@ -3,7 +3,7 @@ import {
   resolveEntryTime,
   validateMoodEntry,
   type MoodDraft,
-  type MoodIssue,
+  type MoodProblem,
 } from '../../domain/entries';
 import type { ZonedDateTime } from '../../domain/date';
 import type { Mood, MoodEntry } from '../../domain/model';
@@ -18,7 +18,7 @@ export interface MoodSlice {
   saveMoodEntry(
     draft: MoodDraft,
     originalEntry: MoodEntry | null,
-  ): MoodIssue | null;
+  ): MoodProblem | null;
   deleteMoodEntry(id: string): void;
 }
 
@@ -73,11 +73,11 @@ export const createMoodSlice: SliceCreator<MoodSlice> = (
         note: sanitizeText(draft.note),
         updatedAt: now.instant,
       };
-      const issue = validateMoodEntry(entry, originalEntry, now);
-      if (!issue) {
+      const problem = validateMoodEntry(entry, originalEntry, now);
+      if (!problem) {
         writeEntry(entry);
       }
-      return issue;
+      return problem;
     },
 
     deleteMoodEntry(id) {

@@ -1,14 +1,14 @@
 import type { SupportPlan } from '../../domain/model';
 import {
   validateSupportPlan,
-  type SupportPlanIssue,
+  type SupportPlanProblem,
 } from '../../domain/support';
 import { sanitizeText } from '../../domain/text';
 import type { SliceCreator } from './sliceCreator';
 
 export interface SupportPlanSlice {
   /** Returns null once saved. */
-  saveSupportPlan(draft: SupportPlan): SupportPlanIssue | null;
+  saveSupportPlan(draft: SupportPlan): SupportPlanProblem | null;
 }
 
 export const createSupportPlanSlice: SliceCreator<SupportPlanSlice> = (
@@ -22,10 +22,10 @@ export const createSupportPlanSlice: SliceCreator<SupportPlanSlice> = (
       contactPhone: sanitizeText(draft.contactPhone),
       planText: sanitizeText(draft.planText),
     };
-    const issue = validateSupportPlan(plan);
-    if (!issue) {
+    const problem = validateSupportPlan(plan);
+    if (!problem) {
       commitWrite(['supportPlan'], database => database.supportPlan.save(plan));
     }
-    return issue;
+    return problem;
   },
 });

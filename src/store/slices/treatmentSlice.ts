@@ -2,14 +2,14 @@ import { sanitizeText } from '../../domain/text';
 import {
   validateTreatment,
   type TreatmentDraft,
-  type TreatmentIssue,
+  type TreatmentProblem,
 } from '../../domain/treatment';
 import { createId } from '../../services/createId';
 import type { SliceCreator } from './sliceCreator';
 
 export interface TreatmentSlice {
   /** Without `id`, it adds a treatment. Returns null once saved. */
-  saveTreatment(draft: TreatmentDraft, id?: string): TreatmentIssue | null;
+  saveTreatment(draft: TreatmentDraft, id?: string): TreatmentProblem | null;
   deleteTreatment(id: string): void;
 }
 
@@ -25,13 +25,13 @@ export const createTreatmentSlice: SliceCreator<TreatmentSlice> = (
       name: sanitizeText(draft.name),
       dose: sanitizeText(draft.dose),
     };
-    const issue = validateTreatment(treatment);
-    if (!issue) {
+    const problem = validateTreatment(treatment);
+    if (!problem) {
       commitWrite(['treatments'], database =>
         database.treatments.save(treatment),
       );
     }
-    return issue;
+    return problem;
   },
 
   deleteTreatment: id =>

@@ -22,7 +22,7 @@ const COLOR_SCHEME_LABELS = {
   dark: 'Dark',
 };
 
-export function Workbench({ initialQuery }: { initialQuery: PreviewQuery }) {
+export function PanelLayout({ initialQuery }: { initialQuery: PreviewQuery }) {
   const phone = usePhone(initialQuery);
   const [sizeName, setSizeName] =
     useState<keyof typeof SCREEN_SIZES>('Standard');
@@ -30,7 +30,7 @@ export function Workbench({ initialQuery }: { initialQuery: PreviewQuery }) {
   const { adapters } = phone;
 
   return (
-    <div className="workbench">
+    <div className="panel-layout">
       <PhoneFrame phone={phone} sizeName={sizeName} colorScheme={colorScheme} />
       <aside className="panel" aria-label="Preview controls">
         <h1>Ebbnote preview</h1>
