@@ -22,3 +22,13 @@ test.each([
 test('a 12-hour clock in a 24-hour locale shows noon as 12', () => {
   expect(createFormatter('en-GB', false).formatTime('12:30')).toMatch(/^12:30/);
 });
+
+test.each([
+  ['weekdayDayMonth', 'Dimanche 21 mars'],
+  ['monthYear', 'Mars 2027'],
+  ['dayMonth', '21 mars'],
+])('the French %s style is "%s"', (style, expectedText) => {
+  expect(createFormatter('fr-FR', true).formatDate('2027-03-21', style)).toBe(
+    expectedText,
+  );
+});

@@ -29,6 +29,14 @@ const DATE_STYLES = {
 export type DateStyle = keyof typeof DATE_STYLES;
 type WeekdayStyle = Extract<DateStyle, `${string}Weekday`>;
 
+/** These stand alone as titles, so they start with a capital in French and Spanish too. */
+const TITLE_STYLES: readonly DateStyle[] = [
+  'weekdayDayMonth',
+  'fullDate',
+  'monthYear',
+  'longWeekday',
+];
+
 /**
  * Pass these to every Intl call that takes `localeTag`. On Android, Hermes's default
  * matcher resolves a tag without data of its own, such as ja-US, to the device's locale.
@@ -88,9 +96,12 @@ export function createFormatter(
   );
 
   function formatDate(date: LocalDate, style: DateStyle): string {
-    return getDateFormat(style).format(
+    const text = getDateFormat(style).format(
       toInstantAtOffset({ date, time: '00:00' }, 0),
     );
+    return TITLE_STYLES.includes(style)
+      ? text.charAt(0).toUpperCase() + text.slice(1)
+      : text;
   }
 
   return {
