@@ -25,6 +25,8 @@ export function AppText({
     <Text
       // The theme applies the system font scale, so that layouts can adapt to it too.
       allowFontScaling={false}
+      // Like the system's labels: Korean wraps between words, and no line holds a single short word.
+      lineBreakStrategyIOS="standard"
       style={[
         fontStyle,
         // A line height does not shrink with the font. If layout rounds the frame

@@ -3,6 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../hooks/useTheme';
 import { MIN_TOUCH_SIZE, spacing } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -22,6 +23,9 @@ export function Screen({
 }: PropsWithChildren<PushedScreenProps>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { hasLargeText } = useTheme();
+  // A large title needs the space that would keep it centered.
+  const isCentered = !hasLargeText;
   const header = (
     <View style={styles.header}>
       <IconButton
@@ -32,12 +36,12 @@ export function Screen({
       <AppText
         role="heading"
         variant="heading"
-        align="center"
+        align={isCentered ? 'center' : 'left'}
         style={styles.title}
       >
         {title}
       </AppText>
-      <View style={styles.action}>{headerAction}</View>
+      <View style={isCentered && styles.action}>{headerAction}</View>
     </View>
   );
   return <ScreenFrame header={header} {...frameProps} />;

@@ -49,6 +49,7 @@ interface TextFieldProps extends BareTextInputProps, FieldProps {
 export function TextField({
   error,
   maxLength = Infinity,
+  placeholder,
   onBlur,
   ...inputProps
 }: TextFieldProps) {
@@ -60,10 +61,19 @@ export function TextField({
     ? t('common.textTooLong', { count: length - maxLength })
     : error;
   const inputStyle = useInputStyle(Boolean(message), isFocused);
+  const { hasLargeText } = useTheme();
+  // One line of large text would cut the placeholder off.
+  const isPlaceholderAbove = hasLargeText && !inputProps.multiline;
 
   return (
     <Field label={inputProps.label} error={message}>
+      {isPlaceholderAbove && placeholder !== undefined && (
+        <AppText variant="caption" color="textMuted">
+          {placeholder}
+        </AppText>
+      )}
       <BareTextInput
+        placeholder={isPlaceholderAbove ? undefined : placeholder}
         style={[inputStyle, inputProps.multiline && styles.multiline]}
         onFocus={() => setIsFocused(true)}
         onBlur={event => {

@@ -20,6 +20,7 @@ export default defineConfig({
     viewport: PHONE_SIZE,
     timezoneId: TIME_ZONE,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    // Composites in software on every machine, with or without a GPU.
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
   },
 });

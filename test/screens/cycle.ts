@@ -98,6 +98,7 @@ export const states: ScreenState[] = [
   },
   {
     name: 'sheet-recentPeriodsError',
+    keepsLanguage: true,
     query: createQuery([createPeriod('2027-02-26')]),
     async open(page, t) {
       await pressControl(page, t('periods.today.logMore'));
@@ -131,6 +132,7 @@ export const states: ScreenState[] = [
   },
   {
     name: 'form-editorError',
+    keepsLanguage: true,
     async open(page, t) {
       await openEditor(page, t);
       await pickDate(page, t('periods.editor.start'), '2027-02-26');

@@ -11,13 +11,11 @@ async function open(page: Page, t: TFunction): Promise<void> {
 export const states: ScreenState[] = [
   {
     name: 'summary',
-    keepsLanguage: true,
     query: { scenario: 'sixMonths' },
     open,
   },
   {
     name: 'grid',
-    keepsLanguage: true,
     query: { scenario: 'tenYears' },
     isFullHeight: true,
     async open(page, t) {
@@ -34,6 +32,7 @@ export const states: ScreenState[] = [
       await pressControl(page, t('report.preview.next'));
       await page
         .getByText(t('report.grid.average'), { exact: true })
+        .last()
         .scrollIntoViewIfNeeded();
     },
   },

@@ -101,7 +101,7 @@ export const states: ScreenState[] = [
     async open(page, t) {
       await openRow(page, t, t('settings.about.title'));
       await pressControl(page, t('settings.licenses.title'));
-      await pressControl(page, /^@babel\/runtime/);
+      await pressControl(page, /^@babel.*runtime/);
     },
   },
   ...listPhotoStates('bright'),

@@ -91,6 +91,7 @@ export const states: ScreenState[] = [
   },
   {
     name: 'failure',
+    keepsLanguage: true,
     query: { scenario: 'threePeriods' },
     async open(page, t) {
       await open(page, t);

@@ -9,6 +9,9 @@ import { Touchable } from '../../components/Touchable';
 import { useTheme } from '../../hooks/useTheme';
 import { spacing } from '../../theme';
 
+/** Lets a scoped package name wrap after its slash. */
+const ZERO_WIDTH_SPACE = '\u200b';
+
 interface LicenseRowProps {
   name: string;
   /** An SPDX identifier. */
@@ -34,7 +37,10 @@ export function LicenseRow({
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
       >
-        <Row label={name} description={license}>
+        <Row
+          label={name.replace('/', `/${ZERO_WIDTH_SPACE}`)}
+          description={license}
+        >
           <Chevron size={18} color={colors.textMuted} />
         </Row>
       </Touchable>

@@ -12,6 +12,7 @@ import {
   type DaySpan,
   type ItemPattern,
 } from '../../domain/pattern';
+import { useCardContentWidth } from '../../hooks/useCardContentWidth';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useTheme } from '../../hooks/useTheme';
 import { listValueNames } from '../../i18n/patternText';
@@ -23,6 +24,7 @@ import { UnknownDayDot } from './UnknownDayDot';
 /** A known day at the lowest value still gets a bar, unlike a day that was not logged. */
 const MIN_BAR_HEIGHT = 3;
 const MIN_PLOT_HEIGHT = 114;
+const MIN_LABELED_WIDTH = 290;
 
 function isPremenstrualDay(dayIndex: number): boolean {
   const { startIndex, dayCount } = PREMENSTRUAL_SPAN;
@@ -51,6 +53,9 @@ export function DayAverageChart({ pattern }: { pattern: ItemPattern }) {
   const { t } = useTranslation();
   const localization = useLocalization();
   const { colors, getTextStyle, hasLargeText } = useTheme();
+  const width = useCardContentWidth();
+  // When the names do not fit beside the plot, the axis shows numbers and a legend names them.
+  const hasLegend = hasLargeText || width < MIN_LABELED_WIDTH;
   const summary = useChartSummary(pattern);
   const { minValue, maxValue } = getValueScale(pattern.item);
   const valueNames = listValueNames(localization, pattern.item);
@@ -60,7 +65,7 @@ export function DayAverageChart({ pattern }: { pattern: ItemPattern }) {
     MIN_PLOT_HEIGHT / stepCount,
     lineHeight + spacing.sm,
   );
-  const bandHeaderHeight = hasLargeText ? lineHeight / 2 : 2 * lineHeight;
+  const bandHeaderHeight = hasLegend ? lineHeight / 2 : 2 * lineHeight;
   const plotHeight = bandHeaderHeight + stepCount * stepHeight;
   const mutedBarColor = blendColors(colors.textMuted, colors.surface, 0.55);
   const bands = [
@@ -78,7 +83,6 @@ export function DayAverageChart({ pattern }: { pattern: ItemPattern }) {
     },
   ] as const;
 
-  // With large text the names do not fit beside the plot: the axis shows numbers and a legend names them.
   const formatValue = (index: number) =>
     localization.formatInteger(minValue + index);
   const legendEntries = [
@@ -109,7 +113,7 @@ export function DayAverageChart({ pattern }: { pattern: ItemPattern }) {
                 numberOfLines={1}
                 adjustsFontSizeToFit
               >
-                {hasLargeText ? formatValue(index) : name}
+                {hasLegend ? formatValue(index) : name}
               </AppText>
             </View>
           ))}
@@ -125,7 +129,7 @@ export function DayAverageChart({ pattern }: { pattern: ItemPattern }) {
                   { backgroundColor: fill },
                 ]}
               >
-                {!hasLargeText && (
+                {!hasLegend && (
                   <View
                     style={[styles.valueLabel, { height: bandHeaderHeight }]}
                   >
@@ -184,7 +188,7 @@ export function DayAverageChart({ pattern }: { pattern: ItemPattern }) {
           <DayAxis pattern={pattern} labels="ends" />
         </View>
       </View>
-      {hasLargeText && <ChartLegend entries={legendEntries} />}
+      {hasLegend && <ChartLegend entries={legendEntries} />}
     </>
   );
 }

@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.xs,
+    columnGap: spacing.sm,
   },
   lastDay: { marginLeft: 'auto' },
 });

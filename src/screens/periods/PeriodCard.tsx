@@ -12,7 +12,7 @@ import { useLocalization } from '../../hooks/useLocalization';
 import { usePeriodWrites } from '../../hooks/usePeriodWrites';
 import { useTheme } from '../../hooks/useTheme';
 import { getPeriodDatesText, getPeriodLengthText } from '../../i18n/periodText';
-import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme';
+import { radius, spacing } from '../../theme';
 import { CycleBar } from './CycleBar';
 
 function CycleSummary({ interval }: { interval: CycleInterval<PeriodRecord> }) {
@@ -24,16 +24,18 @@ function CycleSummary({ interval }: { interval: CycleInterval<PeriodRecord> }) {
   const action = isExcluded ? 'include' : 'exclude';
   return (
     <View style={styles.summary}>
-      <AppText variant="footnote" weight="medium">
-        {t('periods.list.cycleLength', { count: length })}
-      </AppText>
-      {status !== 'valid' && (
-        <View style={[styles.flag, { borderColor: colors.textMuted }]}>
-          <AppText variant="caption" weight="semibold" color="textMuted">
-            {t(`periods.list.flags.${status}`)}
-          </AppText>
-        </View>
-      )}
+      <View style={styles.cycleLength}>
+        <AppText variant="footnote" weight="medium">
+          {t('periods.list.cycleLength', { count: length })}
+        </AppText>
+        {status !== 'valid' && (
+          <View style={[styles.flag, { borderColor: colors.textMuted }]}>
+            <AppText variant="caption" weight="semibold" color="textMuted">
+              {t(`periods.list.flags.${status}`)}
+            </AppText>
+          </View>
+        )}
+      </View>
       {status !== 'paused' && (
         <Button
           variant="plain"
@@ -86,7 +88,7 @@ export const PeriodCard = memo(({ period, interval }: PeriodCardProps) => {
       {interval ? (
         <CycleSummary interval={interval} />
       ) : (
-        <View style={styles.summary}>
+        <View style={styles.cycleLength}>
           <AppText variant="footnote" weight="medium">
             {localization.t('periods.list.currentCycle')}
           </AppText>
@@ -109,12 +111,19 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   summary: {
-    minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
     columnGap: spacing.sm,
+  },
+  cycleLength: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+    paddingVertical: spacing.md,
   },
   flag: {
     paddingHorizontal: spacing.sm,

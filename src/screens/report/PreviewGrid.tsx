@@ -12,7 +12,7 @@ import { spacing } from '../../theme';
 
 const DAY_WIDTH = 20;
 const LABEL_WIDTH = 128;
-const MAX_LABEL_WIDTH = 168;
+const MAX_LABEL_WIDTH = 192;
 const RESULT_WIDTH = 48;
 
 /** Large labels wrap, so that the first days remain visible on a narrow phone. */
@@ -63,7 +63,9 @@ function PreviewRow({
   }
   return (
     <View accessible style={styles.row}>
-      <Animated.View style={[labelStyle, { width: getLabelWidth(fontScale) }]}>
+      <Animated.View
+        style={[labelStyle, styles.label, { width: getLabelWidth(fontScale) }]}
+      >
         <AppText
           variant="caption"
           color={kind === 'axis' ? 'textMuted' : 'text'}
@@ -153,6 +155,7 @@ const styles = StyleSheet.create({
   rows: { gap: 1, paddingBottom: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center' },
   pinned: { zIndex: 1, alignSelf: 'stretch', justifyContent: 'center' },
+  label: { paddingRight: spacing.xs },
   title: { alignSelf: 'flex-start', marginTop: spacing.sm },
   cell: { paddingVertical: 2 },
   mark: { height: spacing.sm },

@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
   },
   label: { flexShrink: 1 },
   values: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
-  value: { width: '50%', paddingRight: spacing.xs },
+  value: { width: '50%', paddingRight: spacing.sm },
   chart: {
     height: CHART_HEIGHT,
     flexDirection: 'row',

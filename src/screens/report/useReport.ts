@@ -8,7 +8,7 @@ import { useCycleHistory } from '../../hooks/useCycleHistory';
 import { useDiaryQuery } from '../../hooks/useDiaryQuery';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import { useLocalization } from '../../hooks/useLocalization';
-import { loadLocalization } from '../../i18n/localization';
+import { loadLocalization, type Localization } from '../../i18n/localization';
 import { readDevicePreferences } from '../../platform/deviceLocale';
 import { shareTemporaryFile } from '../../services/fileSharing';
 import { createReportDocument } from '../../services/report/createReportDocument';
@@ -27,7 +27,8 @@ export function useReport(availableSpans: readonly ReportSpan[]) {
   const runWithLockSuspended = useAppStore(state => state.runWithLockSuspended);
   const [chosenStartDates, setChosenStartDates] = useState<string[]>([]);
   const [includesNotes, setIncludesNotes] = useState(false);
-  const [localization, setLocalization] = useState(appLocalization);
+  const [chosenLocalization, setChosenLocalization] = useState<Localization>();
+  const localization = chosenLocalization ?? appLocalization;
 
   const defaultSpans = useDiaryQuery(
     REPORT_TABLES,
@@ -56,7 +57,7 @@ export function useReport(availableSpans: readonly ReportSpan[]) {
   );
 
   async function chooseLanguage(language: Language): Promise<void> {
-    setLocalization(
+    setChosenLocalization(
       await loadLocalization(
         { language, firstWeekday: null },
         readDevicePreferences(adapters.deviceLocale),

@@ -17,8 +17,8 @@ const NO_VALUE = '–';
 function useColumnStyles() {
   const { fontScale } = useTheme();
   return {
-    anger: { width: 52 * fontScale },
-    happiness: { width: 72 * fontScale },
+    anger: { width: 58 * fontScale },
+    happiness: { width: 68 * fontScale },
   };
 }
 

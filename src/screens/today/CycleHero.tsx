@@ -52,6 +52,7 @@ function PeriodDrops({ periodCount }: { periodCount: number }) {
 
 function Headline({ status, isCompact }: StatusProps & { isCompact: boolean }) {
   const localization = useLocalization();
+  const { hasLargeText } = useTheme();
   const { headline, caption, sentence } = getCountdownText(
     status,
     localization,
@@ -83,7 +84,7 @@ function Headline({ status, isCompact }: StatusProps & { isCompact: boolean }) {
   }
   return (
     <AppText
-      variant="title"
+      variant={isCompact && !hasLargeText ? 'heading' : 'title'}
       align="center"
       numberOfLines={3}
       adjustsFontSizeToFit

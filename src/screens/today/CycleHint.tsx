@@ -122,6 +122,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
+    paddingVertical: 3,
     paddingLeft: spacing.md,
     paddingRight: spacing.sm,
     borderRadius: radius.card,

@@ -201,7 +201,7 @@ const styles = StyleSheet.create({
   widget: {
     minHeight: WIDGET_HEIGHT,
     flexDirection: 'row',
-    gap: spacing.lg,
+    gap: spacing.sm,
     padding: 14,
     borderWidth: 1,
     borderRadius: radius.card,

@@ -67,6 +67,11 @@ export function WidgetScreen() {
 }
 
 const styles = StyleSheet.create({
-  previews: { gap: spacing.md, padding: spacing.lg, borderRadius: radius.card },
+  previews: {
+    gap: spacing.md,
+    paddingVertical: spacing.lg,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.card,
+  },
   preview: { alignItems: 'center', gap: 6 },
 });
