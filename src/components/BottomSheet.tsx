@@ -6,7 +6,6 @@ import {
 } from 'react';
 import {
   KeyboardAvoidingView,
-  Pressable,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
@@ -66,11 +65,10 @@ export function BottomSheet({
       onBackButtonPress={onClose}
       // The library's own backdrop is an unnamed button, which TalkBack would focus first.
       customBackdrop={
-        <Pressable
+        <View
           aria-hidden
-          accessible={false}
-          focusable={false}
-          onPress={onClose}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
           style={styles.backdrop}
         />
       }
