@@ -16,7 +16,7 @@ function executeOnFile(sqlDriver, sql) {
 }
 
 describe('openDatabase', () => {
-  it('migrates a new file to the current version', async () => {
+  test('migrates a new file to the current version', async () => {
     const { sqlDriver } = await createFreshInstall();
     openDatabase(sqlDriver).close();
     expect(executeOnFile(sqlDriver, 'PRAGMA user_version')).toEqual([
@@ -24,7 +24,7 @@ describe('openDatabase', () => {
     ]);
   });
 
-  it('keeps temporary tables in memory', async () => {
+  test('keeps temporary tables in memory', async () => {
     const { sqlDriver } = await createFreshInstall();
     const connection = sqlDriver.openDatabase(DATABASE_FILE_NAME);
     connection.execute('PRAGMA temp_store = FILE');
@@ -34,7 +34,7 @@ describe('openDatabase', () => {
     ]);
   });
 
-  it('creates only STRICT tables', async () => {
+  test('creates only STRICT tables', async () => {
     const { sqlDriver } = await createFreshInstall();
     openDatabase(sqlDriver).close();
     const sql =
@@ -42,7 +42,7 @@ describe('openDatabase', () => {
     expect(executeOnFile(sqlDriver, sql)).toEqual([]);
   });
 
-  it('keeps the rows of a current file', async () => {
+  test('keeps the rows of a current file', async () => {
     const { sqlDriver } = await createFreshInstall();
     const database = openDatabase(sqlDriver);
     database.moodEntries.save(createMoodEntry());
@@ -50,7 +50,7 @@ describe('openDatabase', () => {
     expect(openDatabase(sqlDriver).moodEntries.listAll()).toHaveLength(1);
   });
 
-  it('rolls back a migration that fails partway', async () => {
+  test('rolls back a migration that fails partway', async () => {
     const { sqlDriver } = await createFreshInstall();
     sqlDriver.failurePattern = /CREATE TABLE settings/;
     expect(() => openDatabase(sqlDriver)).toThrow('disk I/O error');
@@ -59,7 +59,7 @@ describe('openDatabase', () => {
     );
   });
 
-  it('refuses a newer schema and leaves the file unchanged', async () => {
+  test('refuses a newer schema and leaves the file unchanged', async () => {
     const { sqlDriver, disk } = await createTestAdapters();
     executeOnFile(sqlDriver, `PRAGMA user_version = ${SCHEMA_VERSION + 1}`);
     const contents = disk.readText(DATABASE_PATH);
@@ -67,7 +67,7 @@ describe('openDatabase', () => {
     expect(disk.readText(DATABASE_PATH)).toBe(contents);
   });
 
-  it('refuses a corrupt file and leaves it unchanged', async () => {
+  test('refuses a corrupt file and leaves it unchanged', async () => {
     const { sqlDriver, disk } = await createFreshInstall();
     const contents = 'corrupt '.repeat(100);
     disk.writeFile(DATABASE_PATH, contents);
@@ -75,7 +75,7 @@ describe('openDatabase', () => {
     expect(disk.readText(DATABASE_PATH)).toBe(contents);
   });
 
-  it('erases the text of a deleted note from the file', async () => {
+  test('erases the text of a deleted note from the file', async () => {
     const { sqlDriver, disk } = await createFreshInstall();
     const { moodEntries } = openDatabase(sqlDriver);
     const entry = createMoodEntry({ note: 'confidential' });
@@ -87,7 +87,7 @@ describe('openDatabase', () => {
 });
 
 describe('runInTransaction', () => {
-  it('undoes earlier writes when the operation throws', async () => {
+  test('undoes earlier writes when the operation throws', async () => {
     const { runInTransaction, moodEntries } = await createTestDatabase();
     expect(() =>
       runInTransaction(() => {
@@ -98,7 +98,7 @@ describe('runInTransaction', () => {
     expect(moodEntries.listAll()).toEqual([]);
   });
 
-  it('undoes the writes when the commit fails', async () => {
+  test('undoes the writes when the commit fails', async () => {
     const { sqlDriver } = await createFreshInstall();
     const { runInTransaction, moodEntries } = openDatabase(sqlDriver);
     sqlDriver.failurePattern = /COMMIT/;
@@ -108,7 +108,7 @@ describe('runInTransaction', () => {
     expect(moodEntries.listAll()).toEqual([]);
   });
 
-  it('reports the original error when the rollback fails too', async () => {
+  test('reports the original error when the rollback fails too', async () => {
     const { sqlDriver, disk } = await createFreshInstall();
     const { runInTransaction, moodEntries } = openDatabase(sqlDriver);
     disk.isFull = true;
@@ -120,7 +120,7 @@ describe('runInTransaction', () => {
 });
 
 describe('the whole diary', () => {
-  it('is the same after it is written to another database', async () => {
+  test('is the same after it is written to another database', async () => {
     const diary = readDiary(
       await createTestDatabase({ scenario: 'sixMonths' }),
     );
@@ -129,7 +129,7 @@ describe('the whole diary', () => {
     expect(readDiary(database)).toEqual(diary);
   });
 
-  it('equals a fresh install after it is cleared', async () => {
+  test('equals a fresh install after it is cleared', async () => {
     const database = await createTestDatabase({ scenario: 'sixMonths' });
     clearDiary(database);
     expect(readDiary(database)).toEqual(readDiary(await createTestDatabase()));

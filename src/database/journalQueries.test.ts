@@ -52,19 +52,19 @@ describe('listDates', () => {
       .listDates({ ...ALL_ENTRIES, ...criteria }, limit)
       .map(date => Number(date.slice(8)));
 
-  it('lists each date with any entry once, newest first', () => {
+  test('lists each date with any entry once, newest first', () => {
     expect(listDays({})).toEqual([12, 11, 10, 5, 4]);
   });
 
-  it('stops at the limit', () => {
+  test('stops at the limit', () => {
     expect(listDays({}, 2)).toEqual([12, 11]);
   });
 
-  it('searches mood notes and day notes without case or accents', () => {
+  test('searches mood notes and day notes without case or accents', () => {
     expect(listDays({ searchInput: 'cafè' })).toEqual([11, 10, 5]);
   });
 
-  it.each([
+  test.each([
     ['%', [5]],
     ['_', [4]],
     ["'", [4]],
@@ -73,23 +73,23 @@ describe('listDates', () => {
     expect(listDays({ searchInput })).toEqual(expectedDays);
   });
 
-  it('treats white space and NUL as no search', () => {
+  test('treats white space and NUL as no search', () => {
     expect(listDays({ searchInput: ' \0 ' })).toEqual(listDays({}));
   });
 
-  it('filters by mood kind', () => {
+  test('filters by mood kind', () => {
     expect(listDays({ filter: ANGER })).toEqual([10, 4]);
   });
 
-  it('filters by symptom', () => {
+  test('filters by symptom', () => {
     expect(listDays({ filter: CRAMPS })).toEqual([12, 10]);
   });
 
-  it('searches only the notes of the filtered mood kind', () => {
+  test('searches only the notes of the filtered mood kind', () => {
     expect(listDays({ filter: ANGER, searchInput: 'cafe' })).toEqual([10]);
   });
 
-  it('searches only the days that have the filtered symptom', () => {
+  test('searches only the days that have the filtered symptom', () => {
     expect(listDays({ filter: CRAMPS, searchInput: 'cafe' })).toEqual([10]);
   });
 });
@@ -98,7 +98,7 @@ describe('readDay', () => {
   const readDay = criteria =>
     journal.readDay('2027-03-10', { ...ALL_ENTRIES, ...criteria });
 
-  it('returns the newest mood and the most severe symptom first', () => {
+  test('returns the newest mood and the most severe symptom first', () => {
     expect(readDay({})).toEqual({
       moodEntries: [HAPPY_ENTRY, ANGRY_ENTRY],
       symptomEntries: [
@@ -111,7 +111,7 @@ describe('readDay', () => {
     });
   });
 
-  it('returns only the notes that match a search', () => {
+  test('returns only the notes that match a search', () => {
     expect(readDay({ searchInput: 'night' })).toEqual({
       moodEntries: [],
       symptomEntries: [],
@@ -121,7 +121,7 @@ describe('readDay', () => {
     });
   });
 
-  it('returns only the filtered mood kind', () => {
+  test('returns only the filtered mood kind', () => {
     expect(readDay({ filter: ANGER })).toEqual({
       moodEntries: [ANGRY_ENTRY],
       symptomEntries: [],
@@ -131,7 +131,7 @@ describe('readDay', () => {
     });
   });
 
-  it('returns the filtered symptom beside the notes that match', () => {
+  test('returns the filtered symptom beside the notes that match', () => {
     expect(readDay({ filter: CRAMPS, searchInput: 'queue' })).toEqual({
       moodEntries: [ANGRY_ENTRY],
       symptomEntries: [{ symptom: 'cramps', severity: 'mild' }],

@@ -42,13 +42,16 @@ function expectIndexSearch(steps) {
   expect(steps).not.toContainEqual(expect.stringMatching(/^SCAN/));
 }
 
-it.each(DATED_TABLES)('reads a date range of %s from an index', async name => {
-  expectIndexSearch(
-    await explainQuery(database => database[name].listInRange(RANGE)),
-  );
-});
+test.each(DATED_TABLES)(
+  'reads a date range of %s from an index',
+  async name => {
+    expectIndexSearch(
+      await explainQuery(database => database[name].listInRange(RANGE)),
+    );
+  },
+);
 
-it.each(DATED_TABLES)(
+test.each(DATED_TABLES)(
   'reads the first date of %s from an index',
   async name => {
     expectIndexSearch(
@@ -57,7 +60,7 @@ it.each(DATED_TABLES)(
   },
 );
 
-it('finds a mood entry by id in an index', async () => {
+test('finds a mood entry by id in an index', async () => {
   expectIndexSearch(
     await explainQuery(database => database.moodEntries.findById('id')),
   );
@@ -66,7 +69,7 @@ it('finds a mood entry by id in an index', async () => {
 describe.each(JOURNAL_CRITERIA)(
   'the journal with filter $filter.type and search "$searchInput"',
   criteria => {
-    it('reads dates in index order, so that it can stop at the limit', async () => {
+    test('reads dates in index order, so that it can stop at the limit', async () => {
       const steps = await explainQuery(({ journal }) =>
         journal.listDates(criteria, 30),
       );
@@ -74,7 +77,7 @@ describe.each(JOURNAL_CRITERIA)(
       expect(steps).not.toContainEqual(expect.stringContaining('TEMP B-TREE'));
     });
 
-    it('reads a day by its date', async () => {
+    test('reads a day by its date', async () => {
       const steps = await explainQuery(({ journal }) =>
         journal.readDay(DATE, criteria),
       );

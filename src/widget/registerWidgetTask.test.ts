@@ -69,12 +69,12 @@ function listTexts(view): string[] {
     : view.children.flatMap(listTexts);
 }
 
-it('shows the phase and the countdown in the small size', async () => {
+test('shows the phase and the countdown in the small size', async () => {
   const { light } = await runTask({ width: SMALL_WIDTH });
   expect(listTexts(light)).toEqual(['PMS', '5 days', 'until period']);
 });
 
-it("adds today's mood in the medium size", async () => {
+test("adds today's mood in the medium size", async () => {
   const { light } = await runTask();
   expect(listTexts(light)).toEqual([
     'PMS',
@@ -85,7 +85,7 @@ it("adds today's mood in the medium size", async () => {
   ]);
 });
 
-it('shows 3 days and no mood on 23 March with the app closed', async () => {
+test('shows 3 days and no mood on 23 March with the app closed', async () => {
   const { light } = await runTask({ now: '2027-03-23T00:10' });
   expect(listTexts(light)).toEqual([
     'PMS',
@@ -96,7 +96,7 @@ it('shows 3 days and no mood on 23 March with the app closed', async () => {
   ]);
 });
 
-it('shows the reason when the prediction has ended', async () => {
+test('shows the reason when the prediction has ended', async () => {
   const { light } = await runTask({
     now: '2027-05-01T09:00',
     width: SMALL_WIDTH,
@@ -104,11 +104,11 @@ it('shows the reason when the prediction has ended', async () => {
   expect(listTexts(light)).toEqual(['Unknown', 'No recent period']);
 });
 
-it.each([
+test.each([
   ['missing', { createJson: async () => null }],
   ['truncated', { createJson: async () => '{"version":1,"sty' }],
   ['of another version', { createJson: async () => '{"version":2}' }],
-  ['used up', { now: '2027-05-20T09:00' }],
+  ['expired', { now: '2027-05-20T09:00' }],
   [
     'hidden',
     {
@@ -124,7 +124,7 @@ it.each([
   expect(listTexts(light)).toEqual(['Open app']);
 });
 
-it('opens Today on a tap', async () => {
+test('opens Today on a tap', async () => {
   const { light } = await runTask();
   expect(light.props).toMatchObject({
     clickAction: 'OPEN_URI',
@@ -132,14 +132,14 @@ it('opens Today on a tap', async () => {
   });
 });
 
-it('labels the image for a screen reader', async () => {
+test('labels the image for a screen reader', async () => {
   const { light } = await runTask({ width: SMALL_WIDTH });
   expect(light.props.accessibilityLabel).toBe(
     'PMS, 5 days until period, Day 24 of cycle',
   );
 });
 
-it('draws a dark variant', async () => {
+test('draws a dark variant', async () => {
   const { dark } = await runTask();
   expect(dark.props.backgroundGradient.to).toBe(
     getColors('coral', 'dark').surface,

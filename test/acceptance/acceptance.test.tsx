@@ -1,28 +1,16 @@
 import { StyleSheet } from 'react-native';
 import { getColors } from '../../src/theme';
+import { createPeriod } from '../support/createPeriods';
 import {
+  enterText,
+  getButton,
   pickDateTime,
   pressControl,
   renderApp,
   screen,
 } from '../support/renderApp';
 
-const TWO_PERIODS = [
-  {
-    id: 'first',
-    startDate: '2027-01-01',
-    endDate: '2027-01-05',
-    createdAt: 0,
-    cycleReview: null,
-  },
-  {
-    id: 'second',
-    startDate: '2027-01-29',
-    endDate: '2027-02-02',
-    createdAt: 0,
-    cycleReview: null,
-  },
-];
+const TWO_PERIODS = [createPeriod('2027-01-01'), createPeriod('2027-01-29')];
 
 const TODAY_CELL = /March 21, 2027, Today/;
 
@@ -61,23 +49,21 @@ async function checkOneTapAnger() {
   expect(screen.getByText('Angry, saved')).toBeOnTheScreen();
 
   await pressControl('Calendar', 'tab');
-  const cell = screen.getByRole('button', { name: TODAY_CELL });
+  const cell = getButton(TODAY_CELL);
   expect(hasFill(cell, getColors('coral', 'light').anger2)).toBe(true);
 }
 
 async function checkMoodEdit() {
-  const { user } = await renderApp();
+  await renderApp();
   await pressControl(/^Happy,/);
   await openTodayDetail();
 
   await pressControl(/^Happy · 3 of 5/);
   await pressControl(/^Elated,/, 'radio');
-  await user.paste(screen.getByLabelText('Note'), 'walk helped');
+  await enterText('Note', 'walk helped');
   await pressControl('Save');
 
-  expect(
-    screen.getByRole('button', { name: 'Elated · 5 of 5' }),
-  ).toHaveTextContent(/walk helped/);
+  expect(getButton('Elated · 5 of 5')).toHaveTextContent(/walk helped/);
 }
 
 async function checkMoodDeletion() {
@@ -166,7 +152,9 @@ test('1. a fresh install has no phase, no marks and no statistics', async () => 
   expect(screen.getByText('Not enough data yet.')).toBeOnTheScreen();
 });
 
-test.each(OFFLINE_CHECKS)('%s', (_title, runCheck) => runCheck());
+test.each(OFFLINE_CHECKS)('%s', (_title, expectCheckPasses) =>
+  expectCheckPasses(),
+);
 
 test('9. with symptoms off, the shared card has the phase and the mood only', async () => {
   const { adapters } = await renderApp({ scenario: 'threePeriods' });
@@ -208,7 +196,7 @@ test('11. lavender and dark mode apply at once and survive a restart', async () 
         color: text,
       });
     }
-    expect(screen.getByRole('button', { name: 'Add a mood' })).toHaveStyle({
+    expect(getButton('Add a mood')).toHaveStyle({
       backgroundColor: accent,
     });
     await pressControl('Share');
@@ -233,13 +221,13 @@ describe('12. offline', () => {
 
   test.each(OFFLINE_CHECKS)(
     '%s, with no network call',
-    async (_title, runCheck) => {
+    async (_title, expectCheckPasses) => {
       const callNetwork = jest.fn(() => {
         throw new Error('The device is in airplane mode');
       });
       NETWORK_APIS.forEach(name => (globalThis[name] = callNetwork));
 
-      await runCheck();
+      await expectCheckPasses();
 
       expect(callNetwork).not.toHaveBeenCalled();
     },

@@ -6,8 +6,9 @@ import { DEFAULT_REMINDER_DRAFT } from '../../src/domain/reminder';
 import { loadImportText } from '../../src/services/backup/loadImport';
 import { recoverFromBackup } from '../../src/services/backup/recoverDatabase';
 import { createDiary } from '../../dev/scenarios/createDiary';
+import { createReminder } from '../support/createRecords';
 import { createTestAdapters } from '../support/createTestAdapters';
-import { launchStore } from './launchStore';
+import { launchStore } from '../support/launchStore';
 
 const TODAY = '2027-03-21';
 const MOOD = { kind: 'anger', level: 2 };
@@ -30,9 +31,7 @@ function createFullDiary(month) {
     dayNotes: [{ date, text: month, updatedAt: 0 }],
     checkInRatings: [{ date, item: 'sleep', rating: 3, enteredDate: date }],
     treatments: [{ ...TREATMENT, ...interval }],
-    reminders: [
-      { ...DEFAULT_REMINDER_DRAFT, id, message: month, notificationId: null },
-    ],
+    reminders: [createReminder({ id, message: month })],
     supportPlan: { contactName: month, contactPhone: '', planText: '' },
   });
 }

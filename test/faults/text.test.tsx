@@ -7,9 +7,13 @@ import { loadImportText } from '../../src/services/backup/loadImport';
 import { createMoodEntry } from '../support/createEntries';
 import { createDiary } from '../../dev/scenarios/createDiary';
 import { createTestAdapters } from '../support/createTestAdapters';
-import { screen } from '../support/renderApp';
-import { launchStore } from './launchStore';
-import { renderWithSteps } from './renderWithSteps';
+import { launchStore } from '../support/launchStore';
+import {
+  enterText,
+  pressControls,
+  renderApp,
+  screen,
+} from '../support/renderApp';
 
 const TODAY = '2027-03-21';
 
@@ -59,14 +63,14 @@ describe.each(NOTES)(
   'a note with $name',
   ({ typed, stored = typed, query }) => {
     test('is shown and found in the journal after a restart', async () => {
-      const { press, restartApp, user } = await renderWithSteps();
-      await press(/^Angry,/, 'Add note');
-      await user.paste(screen.getByLabelText('Note'), typed);
-      await press('Save');
+      const { restartApp } = await renderApp();
+      await pressControls(/^Angry,/, 'Add note');
+      await enterText('Note', typed);
+      await pressControls('Save');
       await restartApp();
 
-      await press('Calendar', 'Journal');
-      await user.paste(screen.getByLabelText('Search notes'), query);
+      await pressControls('Calendar', 'Journal');
+      await enterText('Search notes', query);
       expect(screen.getByText(stored)).toBeOnTheScreen();
     });
 

@@ -7,35 +7,35 @@ import {
 } from '../support/createEntries';
 import {
   advanceTimers,
+  getButton,
+  pressControl,
+  queryButton,
   renderApp,
   screen,
   swipePager,
   within,
 } from '../support/renderApp';
 
-const getButton = name => screen.getByRole('button', { name });
-const queryButton = name => screen.queryByRole('button', { name });
-
 async function openCalendar(options) {
   const app = await renderApp(options);
-  await app.user.press(screen.getByRole('tab', { name: 'Calendar' }));
+  await pressControl('Calendar', 'tab');
   return app;
 }
 
 async function openJournal(options) {
   const app = await openCalendar(options);
-  await app.user.press(screen.getByRole('radio', { name: 'Journal' }));
+  await pressControl('Journal', 'radio');
   return app;
 }
 
-function getCellLabels(options) {
+function listCellLabels(options) {
   return screen
     .getAllByLabelText(/^\w+day, \w+ \d+, \d{4}/, options)
     .map(cell => cell.props.accessibilityLabel);
 }
 
 function listMarkedDays(mark) {
-  return getCellLabels()
+  return listCellLabels()
     .filter(label => label.split(', ').includes(mark))
     .map(label => Number(label.match(/\d+/)[0]));
 }
@@ -45,14 +45,14 @@ function expectMonth(name) {
 }
 
 describe('the month view', () => {
-  it('marks only today in an empty diary', async () => {
+  test('marks only today in an empty diary', async () => {
     await openCalendar();
-    expect(getCellLabels().filter(label => !label.endsWith('2027'))).toEqual([
+    expect(listCellLabels().filter(label => !label.endsWith('2027'))).toEqual([
       'Sunday, March 21, 2027, Today',
     ]);
   });
 
-  it.each([
+  test.each([
     ['Period day', [1, 2]],
     ['PMS', [19, 20, 21, 22, 23, 24, 25]],
     ['Predicted period day', [26, 27, 28, 29, 30]],
@@ -61,7 +61,7 @@ describe('the month view', () => {
     expect(listMarkedDays(mark)).toEqual(expectedDays);
   });
 
-  it('reads a cell as a sentence with all its marks', async () => {
+  test('reads a cell as a sentence with all its marks', async () => {
     await openCalendar({
       scenario: 'threePeriods',
       diary: {
@@ -73,66 +73,66 @@ describe('the month view', () => {
         symptomEntries: [createSymptomEntry()],
       },
     });
-    expect(getCellLabels()).toContain(
+    expect(listCellLabels()).toContain(
       'Sunday, March 21, 2027, Today, PMS, Strongest anger: Furious, Strongest happiness: Glad, 1 symptom',
     );
   });
 
-  it('shows a mood that was logged on another tab', async () => {
-    const { user } = await openCalendar();
-    await user.press(screen.getByRole('tab', { name: 'Today' }));
-    await user.press(getButton(/^Angry, /));
-    await user.press(screen.getByRole('tab', { name: 'Calendar' }));
+  test('shows a mood that was logged on another tab', async () => {
+    await openCalendar();
+    await pressControl('Today', 'tab');
+    await pressControl(/^Angry, /);
+    await pressControl('Calendar', 'tab');
     expect(listMarkedDays('Strongest anger: Angry')).toEqual([21]);
   });
 
-  it('opens the day that is tapped', async () => {
-    const { user } = await openCalendar();
-    await user.press(getButton(/March 10, 2027/));
+  test('opens the day that is tapped', async () => {
+    await openCalendar();
+    await pressControl(/March 10, 2027/);
     expect(
       screen.getByRole('heading', { name: 'Wednesday, March 10' }),
     ).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     ['Previous month', 'February 2027'],
     ['Next month', 'April 2027'],
   ])('pages with "%s"', async (buttonName, expectedMonth) => {
-    const { user } = await openCalendar();
-    await user.press(getButton(buttonName));
+    await openCalendar();
+    await pressControl(buttonName);
     expectMonth(expectedMonth);
   });
 
-  it('pages with a swipe', async () => {
+  test('pages with a swipe', async () => {
     await openCalendar();
     await swipePager('previous');
-    expect(getCellLabels()[0]).toBe('Monday, February 1, 2027');
+    expect(listCellLabels()[0]).toBe('Monday, February 1, 2027');
   });
 
-  it('jumps back to today', async () => {
-    const { user } = await openCalendar();
+  test('jumps back to today', async () => {
+    await openCalendar();
     await swipePager('next');
     await swipePager('next');
-    await user.press(getButton('Back to today'));
+    await pressControl('Back to today');
     expectMonth('March 2027');
     expect(queryButton('Back to today')).toBeNull();
   });
 
-  it('renders three months of ten years and exposes one', async () => {
+  test('renders three months of ten years and exposes one', async () => {
     await openCalendar({ scenario: 'tenYears' });
-    expect(getCellLabels({ includeHiddenElements: true })).toHaveLength(
+    expect(listCellLabels({ includeHiddenElements: true })).toHaveLength(
       28 + 31 + 30,
     );
-    expect(getCellLabels()).toHaveLength(31);
+    expect(listCellLabels()).toHaveLength(31);
   });
 
-  it('moves to the new month at midnight', async () => {
+  test('moves to the new month at midnight', async () => {
     const { advanceTime } = await openCalendar({ now: '2027-03-31T23:59' });
     await advanceTime(2 * 60_000);
     expectMonth('April 2027');
   });
 
-  it.each([
+  test.each([
     [{ locale: 'en-US' }, 'Sun'],
     [{ locale: 'en-GB' }, 'Mon'],
     [{ locale: 'en-GB', diary: { settings: { firstWeekday: 6 } } }, 'Sat'],
@@ -146,12 +146,12 @@ describe('the month view', () => {
 });
 
 describe('the Periods row', () => {
-  it('names the next predicted start', async () => {
+  test('names the next predicted start', async () => {
     await openCalendar({ scenario: 'threePeriods' });
     expect(getButton(/28-day cycle · next on March 26/)).toBeOnTheScreen();
   });
 
-  it('does not call a past date the next period', async () => {
+  test('does not call a past date the next period', async () => {
     const app = await openCalendar({ scenario: 'threePeriods' });
     await app.sendToBackground();
     app.adapters.clock.setNow('2027-03-28T09:00');
@@ -159,9 +159,9 @@ describe('the Periods row', () => {
     expect(getButton(/Period late by 2 days/)).toBeOnTheScreen();
   });
 
-  it('opens Periods', async () => {
-    const { user } = await openCalendar();
-    await user.press(getButton(/Add your periods/));
+  test('opens Periods', async () => {
+    await openCalendar();
+    await pressControl(/Add your periods/);
     expect(screen.getByRole('heading', { name: 'Periods' })).toBeOnTheScreen();
   });
 });
@@ -187,13 +187,13 @@ describe('the journal', () => {
     await user.type(screen.getByLabelText('Search notes'), text);
   }
 
-  it('offers to write the first entry', async () => {
-    const { user } = await openJournal();
-    await user.press(getButton('Write your first entry'));
+  test('offers to write the first entry', async () => {
+    await openJournal();
+    await pressControl('Write your first entry');
     expect(screen.getByRole('heading', { name: 'New mood' })).toBeOnTheScreen();
   });
 
-  it('lists the days of a diary without periods, newest first', async () => {
+  test('lists the days of a diary without periods, newest first', async () => {
     await openJournal({ diary });
     expect(listDayTitles()).toEqual([
       'Today',
@@ -203,42 +203,42 @@ describe('the journal', () => {
     ]);
   });
 
-  it('searches notes without case or accents', async () => {
+  test('searches notes without case or accents', async () => {
     const { user } = await openJournal({ diary });
     await searchNotes(user, 'CAFE');
     expect(listDayTitles()).toEqual(['Today']);
   });
 
-  it('filters by mood', async () => {
-    const { user } = await openJournal({ diary });
-    await user.press(screen.getByRole('radio', { name: 'Anger' }));
+  test('filters by mood', async () => {
+    await openJournal({ diary });
+    await pressControl('Anger', 'radio');
     expect(listDayTitles()).toEqual(['Thursday, December 24, 2026']);
   });
 
-  it('filters by symptom', async () => {
+  test('filters by symptom', async () => {
     const { user } = await openJournal({ diary });
-    await user.press(screen.getByRole('radio', { name: 'Symptom' }));
+    await pressControl('Symptom', 'radio');
     await user.press(await screen.findByRole('radio', { name: 'Headache' }));
     await advanceTimers(1000);
     expect(listDayTitles()).toEqual(['Wednesday, March 10']);
   });
 
-  it('offers all entries again when nothing matches', async () => {
+  test('offers all entries again when nothing matches', async () => {
     const { user } = await openJournal({ diary });
     await searchNotes(user, '%');
-    await user.press(getButton('Show all entries'));
+    await pressControl('Show all entries');
     expect(listDayTitles()).toHaveLength(4);
   });
 
-  it('shows an edited note on return from the editor', async () => {
+  test('shows an edited note on return from the editor', async () => {
     const { user } = await openJournal({ diary });
-    await user.press(getButton(/Traffic/));
+    await pressControl(/Traffic/);
     await user.type(screen.getByLabelText('Note'), ' jam');
-    await user.press(getButton('Save'));
+    await pressControl('Save');
     expect(await screen.findByText('Traffic jam')).toBeOnTheScreen();
   });
 
-  it('loads ten years one page at a time', async () => {
+  test('loads ten years one page at a time', async () => {
     await openJournal({ scenario: 'tenYears' });
     const getList = () => screen.UNSAFE_getByType(FlatList);
     expect(getList().props.data).toHaveLength(30);
@@ -249,8 +249,8 @@ describe('the journal', () => {
 });
 
 test('the calendar returns to the current month on a new day', async () => {
-  const { user, advanceTime } = await openCalendar();
-  await user.press(getButton('Previous month'));
+  const { advanceTime } = await openCalendar();
+  await pressControl('Previous month');
 
   await advanceTime(24 * 60 * 60 * 1000);
 

@@ -1,8 +1,15 @@
 import { BackHandler } from 'react-native';
+import { PICKER_TEST_ID } from '../../dev/fakes/FakeDateTimePicker';
 import { TODAY_URL } from '../../src/platform/links';
 import { MAX_SUSPENSION_MILLISECONDS } from '../../src/store/effects/lockEffect';
 import { describePlatform } from '../support/platforms';
-import { advanceTimers, renderApp, screen } from '../support/renderApp';
+import {
+  enterText,
+  getButton,
+  pressControl,
+  renderApp,
+  screen,
+} from '../support/renderApp';
 
 async function launchApp(result = 'authenticated', appLockEnabled = true) {
   const app = await renderApp({
@@ -12,14 +19,9 @@ async function launchApp(result = 'authenticated', appLockEnabled = true) {
     },
   });
   const { authenticator } = app.adapters;
-  async function pressControl(name, role = 'button') {
-    await app.user.press(screen.getByRole(role, { name }));
-    await advanceTimers();
-  }
   return {
     ...app,
     authenticator,
-    pressControl,
     async leaveAndCancelUnlock() {
       authenticator.result = 'cancelled';
       await app.sendToBackground();
@@ -29,16 +31,18 @@ async function launchApp(result = 'authenticated', appLockEnabled = true) {
       authenticator.result = 'authenticated';
       await pressControl('Unlock');
     },
-    async toggleAppLock() {
-      await pressControl('Settings', 'tab');
-      await pressControl('App lock', 'switch');
-    },
-    async openReminderEditor() {
-      await pressControl('Settings', 'tab');
-      await pressControl(/^Reminders/);
-      await pressControl('Add reminder');
-    },
   };
+}
+
+async function toggleAppLock() {
+  await pressControl('Settings', 'tab');
+  await pressControl('App lock', 'switch');
+}
+
+async function openReminderEditor() {
+  await pressControl('Settings', 'tab');
+  await pressControl(/^Reminders/);
+  await pressControl('Add reminder');
 }
 
 function expectLocked() {
@@ -72,7 +76,7 @@ describe('at launch', () => {
   });
 
   test('an error does not unlock', async () => {
-    const { authenticator, pressControl } = await launchApp('cancelled');
+    const { authenticator } = await launchApp('cancelled');
     jest.spyOn(authenticator, 'authenticate').mockRejectedValue(new Error());
     await pressControl('Unlock');
     expectLocked();
@@ -86,7 +90,7 @@ describe('at launch', () => {
   });
 
   test('crisis lines can be called while locked', async () => {
-    const { pressControl, adapters } = await launchApp('cancelled');
+    const { adapters } = await launchApp('cancelled');
     await pressControl('Get help');
     await pressControl(/988/);
     expect(adapters.links.openedUrls).toEqual(['tel:988']);
@@ -115,9 +119,9 @@ describe('on return', () => {
 
   test('an open sheet is removed', async () => {
     const app = await launchApp();
-    await app.openReminderEditor();
-    await app.user.paste(screen.getByLabelText('Message'), 'Half a thou');
-    await app.pressControl('Back');
+    await openReminderEditor();
+    await enterText('Message', 'Half a thou');
+    await pressControl('Back');
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
     await app.leaveAndCancelUnlock();
     expect(
@@ -127,10 +131,21 @@ describe('on return', () => {
     ).toBeNull();
   });
 
+  test('an open date picker is removed', async () => {
+    const { leaveAndCancelUnlock } = await launchApp();
+    await pressControl('Add a mood');
+    await pressControl(/^Date:/);
+    expect(screen.getByTestId(PICKER_TEST_ID)).toBeOnTheScreen();
+    await leaveAndCancelUnlock();
+    expect(
+      screen.queryByTestId(PICKER_TEST_ID, { includeHiddenElements: true }),
+    ).toBeNull();
+  });
+
   test('a form keeps its text', async () => {
     const app = await launchApp();
-    await app.openReminderEditor();
-    await app.user.paste(screen.getByLabelText('Message'), 'Half a thou');
+    await openReminderEditor();
+    await enterText('Message', 'Half a thou');
     await app.leaveAndCancelUnlock();
     await app.unlockApp();
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('Half a thou');
@@ -142,8 +157,8 @@ describe('during a system prompt', () => {
     const app = await launchApp();
     app.authenticator.result = 'cancelled';
     app.adapters.notifier.requestPermission = () => new Promise(() => {});
-    await app.openReminderEditor();
-    await app.pressControl('Save');
+    await openReminderEditor();
+    await pressControl('Save');
     await app.sendToBackground();
     return app;
   }
@@ -157,9 +172,7 @@ describe('during a system prompt', () => {
     const { advanceTime, returnToForeground } = await leaveDuringPrompt();
     await advanceTime(MAX_SUSPENSION_MILLISECONDS);
     await returnToForeground();
-    expect(
-      screen.getByRole('button', { name: 'Add reminder' }),
-    ).toBeOnTheScreen();
+    expect(getButton('Add reminder')).toBeOnTheScreen();
   });
 
   test.each([
@@ -175,7 +188,7 @@ describe('during a system prompt', () => {
 
 describe('the setting', () => {
   test('turning it on enables the privacy cover and mentions the widget', async () => {
-    const { adapters, toggleAppLock } = await launchApp('authenticated', false);
+    const { adapters } = await launchApp('authenticated', false);
     await toggleAppLock();
     expect(adapters.privacyCover.isEnabled).toBe(true);
     expect(
@@ -187,21 +200,21 @@ describe('the setting', () => {
     ['unavailable', /Set a passcode/],
     ['biometricsRequired', /needs a fingerprint/],
   ])('it stays off and gives the reason for %s', async (result, reason) => {
-    const { toggleAppLock } = await launchApp(result, false);
+    await launchApp(result, false);
     await toggleAppLock();
     expect(screen.getByRole('switch', { name: 'App lock' })).not.toBeChecked();
     expect(screen.getByText(reason)).toBeOnTheScreen();
   });
 
   test('it stays on when the prompt to turn it off is cancelled', async () => {
-    const { authenticator, toggleAppLock } = await launchApp();
+    const { authenticator } = await launchApp();
     authenticator.result = 'cancelled';
     await toggleAppLock();
     expect(screen.getByRole('switch', { name: 'App lock' })).toBeChecked();
   });
 
   test('after it is turned off, leaving the app does not lock', async () => {
-    const { toggleAppLock, leaveAndCancelUnlock } = await launchApp();
+    const { leaveAndCancelUnlock } = await launchApp();
     await toggleAppLock();
     await leaveAndCancelUnlock();
     expectUnlocked();

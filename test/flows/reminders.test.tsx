@@ -1,28 +1,24 @@
-import { DEFAULT_REMINDER_DRAFT } from '../../src/domain/reminder';
+import { createReminder } from '../support/createRecords';
 import {
-  advanceTimers,
+  enterText,
+  getButton,
   pickDateTime,
+  pressControl,
   renderApp,
   screen,
 } from '../support/renderApp';
 
-const REMINDER = { ...DEFAULT_REMINDER_DRAFT, id: 'a', notificationId: null };
-
 async function openReminders(options = {}) {
   const app = await renderApp(options);
-  async function pressControl(name, role = 'button') {
-    await app.user.press(screen.getByRole(role, { name }));
-    await advanceTimers();
-  }
   await pressControl('Settings', 'tab');
   await pressControl(/^Reminders/);
-  return { ...app, pressControl, notifier: app.adapters.notifier };
+  return { ...app, notifier: app.adapters.notifier };
 }
 
 function openWithReminder(changes = {}, options = {}) {
   return openReminders({
     notifications: 'granted',
-    diary: { reminders: [{ ...REMINDER, ...changes }] },
+    diary: { reminders: [createReminder(changes)] },
     ...options,
   });
 }
@@ -31,7 +27,7 @@ const getReminderSwitch = () =>
   screen.getByRole('switch', { name: /^Reminder at/ });
 
 test('the first reminder requests permission and is scheduled with neutral text', async () => {
-  const { pressControl, notifier } = await openReminders();
+  const { notifier } = await openReminders();
   await pressControl('Add reminder');
   await pressControl('Save');
   expect(notifier.permissionRequestCount).toBe(1);
@@ -42,7 +38,7 @@ test('the first reminder requests permission and is scheduled with neutral text'
 });
 
 test('with permission denied, a reminder is saved disabled and the banner opens system settings', async () => {
-  const { pressControl, adapters } = await openReminders({
+  const { adapters } = await openReminders({
     notifications: 'denied',
   });
   await pressControl('Add reminder');
@@ -62,26 +58,21 @@ test('the banner rechecks permission on return', async () => {
 });
 
 test('switching a reminder on without permission says that it stays off', async () => {
-  const { pressControl } = await openWithReminder(
-    { enabled: false },
-    { notifications: 'denied' },
-  );
+  await openWithReminder({ enabled: false }, { notifications: 'denied' });
   await pressControl(/^Reminder at/, 'switch');
   expect(screen.getByText('That reminder is still off.')).toBeOnTheScreen();
 });
 
 test('a scheduling error leaves the reminder off, with the banner', async () => {
-  const { pressControl, notifier } = await openWithReminder({ enabled: false });
+  const { notifier } = await openWithReminder({ enabled: false });
   jest.spyOn(notifier, 'scheduleReminder').mockRejectedValueOnce(new Error());
   await pressControl(/^Reminder at/, 'switch');
   expect(getReminderSwitch()).not.toBeChecked();
-  expect(
-    screen.getByRole('button', { name: 'Open system settings' }),
-  ).toBeOnTheScreen();
+  expect(getButton('Open system settings')).toBeOnTheScreen();
 });
 
 test('the inexact-alarm hint opens its system setting', async () => {
-  const { pressControl, notifier } = await openWithReminder(
+  const { notifier } = await openWithReminder(
     {},
     {
       beforeLaunch: adapters => {
@@ -94,11 +85,11 @@ test('the inexact-alarm hint opens its system setting', async () => {
 });
 
 test('an edit replaces the notification', async () => {
-  const { pressControl, notifier, user } = await openWithReminder();
+  const { notifier } = await openWithReminder();
   await pressControl(/Every day/);
   await pressControl(/^Time/);
   await pickDateTime('07:30');
-  await user.paste(screen.getByLabelText('Message'), 'Stretch');
+  await enterText('Message', 'Stretch');
   await pressControl('Save');
   expect(notifier.scheduled).toMatchObject([
     { time: '07:30', message: 'Stretch' },
@@ -106,18 +97,18 @@ test('an edit replaces the notification', async () => {
 });
 
 test('a message of 81 characters is not saved', async () => {
-  const { pressControl, user, readDiary } = await openReminders();
+  const { readDiary } = await openReminders();
   await pressControl('Add reminder');
-  await user.paste(screen.getByLabelText('Message'), 'a'.repeat(81));
+  await enterText('Message', 'a'.repeat(81));
   await pressControl('Save');
   expect(screen.getByRole('alert')).toHaveTextContent(/Remove 1 character/);
   expect((await readDiary()).reminders).toEqual([]);
 });
 
 test('a storage failure keeps the form and its text', async () => {
-  const { pressControl, user, adapters } = await openReminders();
+  const { adapters } = await openReminders();
   await pressControl('Add reminder');
-  await user.paste(screen.getByLabelText('Message'), 'Stretch');
+  await enterText('Message', 'Stretch');
   adapters.disk.isFull = true;
   await pressControl('Save');
   expect(screen.getByText(/That wasn’t saved/)).toBeOnTheScreen();
@@ -125,13 +116,13 @@ test('a storage failure keeps the form and its text', async () => {
 });
 
 test('switching a reminder off cancels its notification', async () => {
-  const { pressControl, notifier } = await openWithReminder();
+  const { notifier } = await openWithReminder();
   await pressControl(/^Reminder at/, 'switch');
   expect(notifier.scheduled).toEqual([]);
 });
 
 test('deleting a reminder cancels its notification', async () => {
-  const { pressControl, notifier } = await openWithReminder();
+  const { notifier } = await openWithReminder();
   await pressControl(/Every day/);
   await pressControl('Delete reminder');
   await pressControl('Delete');
@@ -140,7 +131,7 @@ test('deleting a reminder cancels its notification', async () => {
 });
 
 test('a cycle reminder shows its dates and schedules those that remain', async () => {
-  const { pressControl, notifier } = await openReminders({
+  const { notifier } = await openReminders({
     scenario: 'threePeriods',
   });
   await pressControl('Add reminder');

@@ -1,10 +1,14 @@
 import { createDayNote, createMoodEntry } from '../support/createEntries';
-import { advanceTimers, pressControl } from '../support/interactions';
-import { renderApp, screen } from '../support/renderApp';
+import {
+  getButton,
+  pressControl,
+  pressTopmostControl,
+  queryButton,
+  renderApp,
+  screen,
+} from '../support/renderApp';
 
-const SHEET_CLOSE_MILLISECONDS = 500;
-
-const NOTED_DIARY = {
+const DIARY_WITH_NOTES = {
   dayNotes: [createDayNote({ text: 'private day note' })],
   moodEntries: [createMoodEntry({ note: 'private mood note' })],
 };
@@ -12,7 +16,7 @@ const NOTED_DIARY = {
 async function renderReport(options = {}) {
   const app = await renderApp({
     scenario: 'threePeriods',
-    diary: NOTED_DIARY,
+    diary: DIARY_WITH_NOTES,
     ...options,
   });
   async function shareHtml() {
@@ -29,7 +33,7 @@ async function renderReport(options = {}) {
 test('an empty diary has nothing to share', async () => {
   await renderReport({ scenario: 'empty', diary: {} });
   expect(screen.getByText('Nothing to report yet')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Share PDF' })).toBeNull();
+  expect(queryButton('Share PDF')).toBeNull();
 });
 
 test('notes are left out by default', async () => {
@@ -59,8 +63,7 @@ test('a deselected cycle is left out', async () => {
   const { shareHtml } = await renderReport({ diary: {} });
   await pressControl(/^Cycles/);
   await pressControl(/Unfinished/, 'checkbox');
-  await pressControl('Done');
-  await advanceTimers(SHEET_CLOSE_MILLISECONDS);
+  await pressTopmostControl('Done');
   expect(await shareHtml()).toContain('Jan 1, 2027 – Feb 25, 2027 · 2 cycles');
 });
 
@@ -68,14 +71,13 @@ test('at least one month must be chosen', async () => {
   await renderReport({ scenario: 'empty' });
   await pressControl(/^Months/);
   await pressControl(/March 2027/, 'checkbox');
-  expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
+  expect(getButton('Done')).toBeDisabled();
 });
 
 test("the report's language is independent of the app's", async () => {
   const { shareHtml } = await renderReport();
   await pressControl(/^Report language/);
-  await pressControl('日本語', 'radio');
-  await advanceTimers(SHEET_CLOSE_MILLISECONDS);
+  await pressTopmostControl('日本語', 'radio');
   expect(await shareHtml()).toMatch(/<html lang="ja">[^]*2027年3月21日/);
 });
 

@@ -1,38 +1,40 @@
 import { act, fireEvent } from '@testing-library/react-native';
 import { SYMPTOMS } from '../../src/domain/model';
-import { advanceTimers, renderApp, screen } from '../support/renderApp';
+import {
+  createDayNote,
+  createMoodEntry,
+  createSymptomEntry,
+} from '../support/createEntries';
+import { createOpenPause } from '../support/createRecords';
+import {
+  advanceTimers,
+  getButton,
+  pressControl,
+  renderApp,
+  screen,
+} from '../support/renderApp';
 
 const TODAY = '2027-03-21';
 
-function createMoodEntry(hour, kind, level, note = '') {
-  const recordedAt = Date.UTC(2027, 2, 21, hour);
-  return {
-    id: `mood-${hour}`,
-    kind,
-    level,
-    note,
-    recordedAt,
-    updatedAt: recordedAt,
-    date: TODAY,
-    utcOffsetMinutes: 60,
-    origin: 'user',
-  };
-}
-
-function createSymptomEntry(symptom, severity) {
-  return { id: symptom, date: TODAY, symptom, severity, origin: 'user' };
-}
-
 const LOGGED_DAY = {
   moodEntries: [
-    createMoodEntry(7, 'happiness', 3),
-    createMoodEntry(11, 'anger', 2, 'private mood note'),
+    createMoodEntry({
+      kind: 'happiness',
+      level: 3,
+      recordedAt: Date.parse(`${TODAY}T07:00Z`),
+    }),
+    createMoodEntry({
+      kind: 'anger',
+      level: 2,
+      note: 'private mood note',
+      recordedAt: Date.parse(`${TODAY}T11:00Z`),
+    }),
   ],
   symptomEntries: [
-    createSymptomEntry('headache', 'mild'),
-    createSymptomEntry('fatigue', 'severe'),
+    createSymptomEntry({ symptom: 'headache', severity: 'mild' }),
+    createSymptomEntry({ symptom: 'fatigue', severity: 'severe' }),
   ],
-  dayNotes: [{ date: TODAY, text: 'private day note', updatedAt: 0 }],
+  dayNotes: [createDayNote({ text: 'private day note' })],
 };
 
 async function renderShare(options = {}) {
@@ -41,16 +43,12 @@ async function renderShare(options = {}) {
     diary: LOGGED_DAY,
     ...options,
   });
-  async function press(name, role = 'button') {
-    await app.user.press(screen.getByRole(role, { name }));
-    await advanceTimers();
-  }
   async function shareCardLines() {
-    await press('Share');
+    await pressControl('Share');
     return app.adapters.shareSheet.sharedFiles.at(-1).text.split('\n');
   }
-  await press('Share');
-  return { ...app, press, shareCardLines };
+  await pressControl('Share');
+  return { ...app, shareCardLines };
 }
 
 const PHASE_LINES = ['ebbnote', 'March 21', 'PMS', '5 days until period'];
@@ -67,15 +65,15 @@ describe('card content', () => {
   });
 
   test('has no symptoms once they are turned off', async () => {
-    const { press, shareCardLines } = await renderShare();
-    await press('Symptoms', 'switch');
+    const { shareCardLines } = await renderShare();
+    await pressControl('Symptoms', 'switch');
     expect(await shareCardLines()).toEqual([...PHASE_LINES, 'Feeling angry']);
   });
 
   test('is the phase alone once both toggles are off', async () => {
-    const { press, shareCardLines } = await renderShare();
-    await press('Symptoms', 'switch');
-    await press('Mood', 'switch');
+    const { shareCardLines } = await renderShare();
+    await pressControl('Symptoms', 'switch');
+    await pressControl('Mood', 'switch');
     expect(await shareCardLines()).toEqual(PHASE_LINES);
   });
 
@@ -83,7 +81,10 @@ describe('card content', () => {
     const { shareCardLines } = await renderShare({
       diary: {
         symptomEntries: SYMPTOMS.map((symptom, index) =>
-          createSymptomEntry(symptom, index < 6 ? 'mild' : 'severe'),
+          createSymptomEntry({
+            symptom,
+            severity: index < 6 ? 'mild' : 'severe',
+          }),
         ),
       },
     });
@@ -120,9 +121,7 @@ describe('card content', () => {
   test('says when tracking is paused', async () => {
     const { shareCardLines } = await renderShare({
       diary: {
-        trackingPauses: [
-          { id: 'pause', startDate: '2027-03-10', endDate: null },
-        ],
+        trackingPauses: [createOpenPause('2027-03-10')],
       },
     });
     expect(await shareCardLines()).toContain('Tracking paused');
@@ -142,17 +141,17 @@ describe('card content', () => {
 
 describe('toggles', () => {
   test('update the preview at once', async () => {
-    const { press } = await renderShare();
+    await renderShare();
     expect(screen.getByText('Feeling angry')).toBeOnTheScreen();
-    await press('Mood', 'switch');
+    await pressControl('Mood', 'switch');
     expect(screen.queryByText('Feeling angry')).toBeNull();
   });
 
   test('are remembered after a restart', async () => {
-    const { press, restartApp } = await renderShare();
-    await press('Mood', 'switch');
+    const { restartApp } = await renderShare();
+    await pressControl('Mood', 'switch');
     await restartApp();
-    await press('Share');
+    await pressControl('Share');
     expect(screen.getByRole('switch', { name: 'Mood' })).not.toBeChecked();
     expect(screen.getByRole('switch', { name: 'Symptoms' })).toBeChecked();
   });
@@ -160,8 +159,8 @@ describe('toggles', () => {
 
 describe('sharing', () => {
   test('closing the sheet shows no message and leaves no image', async () => {
-    const { adapters, press } = await renderShare();
-    await press('Share');
+    const { adapters } = await renderShare();
+    await pressControl('Share');
     expect(screen.queryByRole('status')).toBeNull();
     expect(
       adapters.disk.listFilePaths().filter(path => path.endsWith('.png')),
@@ -170,7 +169,7 @@ describe('sharing', () => {
 
   test('a double tap shares once', async () => {
     const { adapters } = await renderShare();
-    const button = screen.getByRole('button', { name: 'Share' });
+    const button = getButton('Share');
     await act(async () => {
       fireEvent.press(button);
       fireEvent.press(button);
@@ -185,21 +184,21 @@ describe('sharing', () => {
   ])(
     'a failure of %s.%s shows a toast and allows another try',
     async (adapter, method) => {
-      const { adapters, press } = await renderShare();
+      const { adapters } = await renderShare();
       jest
         .spyOn(adapters[adapter], method)
         .mockRejectedValueOnce(new Error('EIO'));
-      await press('Share');
+      await pressControl('Share');
       expect(screen.getByText(/The card couldn’t be shared/)).toBeOnTheScreen();
-      await press('Share');
+      await pressControl('Share');
       expect(adapters.shareSheet.sharedFiles).toHaveLength(1);
     },
   );
 
   test('an image that outlives the process is removed at the next launch', async () => {
-    const { adapters, press, restartApp } = await renderShare();
+    const { adapters, restartApp } = await renderShare();
     adapters.shareSheet.fileRetentionMilliseconds = 300_000;
-    await press('Share');
+    await pressControl('Share');
     const [{ path }] = adapters.shareSheet.sharedFiles;
     expect(adapters.disk.hasPath(path)).toBe(true);
     await restartApp();

@@ -1,7 +1,13 @@
 import { addDays, listDates } from '../../src/domain/date';
 import { createMoodEntry, createSymptomEntry } from '../support/createEntries';
 import { createPeriods } from '../support/createPeriods';
-import { renderApp, screen } from '../support/renderApp';
+import { createOpenPause, createTreatment } from '../support/createRecords';
+import {
+  getButton,
+  pressControl,
+  renderApp,
+  screen,
+} from '../support/renderApp';
 
 /** Starts on 1 January, 29 January and 26 February. Today is 21 March. */
 const periods = createPeriods([28, 28]);
@@ -35,13 +41,13 @@ const PATTERN_SENTENCE =
 
 async function openStatistics(diary = {}, now = undefined) {
   const app = await renderApp({ diary, now });
-  await app.user.press(screen.getByRole('tab', { name: 'Statistics' }));
+  await pressControl('Statistics', 'tab');
   return app;
 }
 
 async function openPattern(diary = {}, now = undefined) {
   const app = await openStatistics(diary, now);
-  await app.user.press(screen.getByRole('button', { name: /Your pattern/ }));
+  await pressControl(/Your pattern/);
   return app;
 }
 
@@ -60,34 +66,23 @@ describe('Statistics', () => {
     ).toBeOnTheScreen();
   });
 
-  test('Your pattern counts the days logged before the next period', async () => {
-    await openPattern({
-      periods,
-      symptomEntries: [createSymptomEntry({ date: '2027-03-20' })],
-    });
-
-    expect(
-      screen.getByRole('img', { name: 'Week before: 1 of 4' }),
-    ).toBeOnTheScreen();
-  });
-
   test('a range without entries has the empty state', async () => {
-    const { user } = await openStatistics({
+    await openStatistics({
       symptomEntries: [createSymptomEntry({ date: '2027-02-21' })],
     });
     expect(screen.getByRole('heading', { name: 'Symptom days' })).toBeVisible();
 
-    await user.press(screen.getByRole('radio', { name: '1 month' }));
+    await pressControl('1 month', 'radio');
 
     expect(screen.getByText('Not enough data yet.')).toBeVisible();
   });
 
   test('a mood that is logged on Today appears on return', async () => {
-    const { user } = await openStatistics();
-    await user.press(screen.getByRole('button', { name: 'Log how you feel' }));
-    await user.press(screen.getByRole('button', { name: /Angry/ }));
+    await openStatistics();
+    await pressControl('Log how you feel');
+    await pressControl(/Angry/);
 
-    await user.press(screen.getByRole('tab', { name: 'Statistics' }));
+    await pressControl('Statistics', 'tab');
 
     expect(
       screen.getByRole('img', {
@@ -129,7 +124,7 @@ describe('Statistics', () => {
     await openStatistics({
       periods,
       moodEntries: [createMoodEntry({ date: '2027-03-01' })],
-      trackingPauses: [{ id: 'pause', startDate: '2027-03-15', endDate: null }],
+      trackingPauses: [createOpenPause('2027-03-15')],
     });
     expect(screen.getByText(/Phases are hidden/)).toBeVisible();
     expect(screen.queryByText('Menstrual')).toBeNull();
@@ -142,6 +137,17 @@ describe('Statistics', () => {
 });
 
 describe('Your pattern', () => {
+  test('counts the days logged before the next period', async () => {
+    await openPattern({
+      periods,
+      symptomEntries: [createSymptomEntry({ date: '2027-03-20' })],
+    });
+
+    expect(
+      screen.getByRole('img', { name: 'Week before: 1 of 4' }),
+    ).toBeOnTheScreen();
+  });
+
   test('opens on the strongest pattern', async () => {
     await openPattern(PATTERN_DIARY);
     expect(
@@ -150,9 +156,9 @@ describe('Your pattern', () => {
   });
 
   test('an item without a pattern still shows its counts', async () => {
-    const { user } = await openPattern(PATTERN_DIARY);
+    await openPattern(PATTERN_DIARY);
 
-    await user.press(screen.getByRole('radio', { name: 'Acne' }));
+    await pressControl('Acne', 'radio');
 
     expect(screen.getByText(/^No repeating pattern/)).toBeVisible();
     expect(screen.getByText(/in 0 of 3 cycles/)).toBeVisible();
@@ -171,20 +177,12 @@ describe('Your pattern', () => {
     await openPattern({
       ...PATTERN_DIARY,
       treatments: [
-        {
-          id: 'a',
-          name: 'Calcium',
-          dose: '',
-          startDate: '2027-02-01',
-          endDate: null,
-        },
-        {
-          id: 'b',
+        createTreatment({ name: 'Calcium', startDate: '2027-02-01' }),
+        createTreatment({
           name: 'Iron',
-          dose: '',
           startDate: '2026-01-01',
           endDate: '2026-02-01',
-        },
+        }),
       ],
     });
     expect(screen.getByText('Calcium')).toBeVisible();
@@ -212,9 +210,7 @@ describe('Your pattern', () => {
     '%s is offered without periods',
     async name => {
       await openPattern();
-      expect(
-        screen.getByRole('button', { name: new RegExp(name) }),
-      ).toBeEnabled();
+      expect(getButton(new RegExp(name))).toBeEnabled();
     },
   );
 });

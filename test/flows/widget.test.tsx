@@ -1,25 +1,22 @@
 import { findWidgetEntry, parseWidgetTimeline } from '../../src/domain/widget';
-import { WIDGET_REFRESH_DELAY_MILLISECONDS } from '../../src/store/effects/widgetEffect';
-import { advanceTimers, renderApp, screen } from '../support/renderApp';
+import {
+  getButton,
+  pressControls,
+  pressTopmostControl,
+  renderApp,
+  screen,
+} from '../support/renderApp';
 
-async function renderDiary(options = {}) {
+async function renderWithPrediction(options = {}) {
   const app = await renderApp({ scenario: 'threePeriods', ...options });
-  async function press(name, role = 'button') {
-    await app.user.press(screen.getByRole(role, { name }));
-    await advanceTimers(WIDGET_REFRESH_DELAY_MILLISECONDS);
-  }
-  async function openWidgetScreen() {
-    await press('Settings', 'tab');
-    await press(/^Home screen widget/);
-  }
   const readTimeline = () =>
     parseWidgetTimeline(app.adapters.widgetHost.timelineJson);
-  return { ...app, press, openWidgetScreen, readTimeline };
+  return { ...app, readTimeline };
 }
 
 test('last opened on 21 March, the widget on 23 March says 3 days and no mood', async () => {
-  const { press, readTimeline } = await renderDiary();
-  await press(/^Angry/);
+  const { readTimeline } = await renderWithPrediction();
+  await pressTopmostControl(/^Angry/);
   expect(findWidgetEntry(readTimeline(), '2027-03-21').mood.label).toBe(
     'Angry',
   );
@@ -30,22 +27,22 @@ test('last opened on 21 March, the widget on 23 March says 3 days and no mood', 
 });
 
 test('a widget failure does not fail a diary write', async () => {
-  const { adapters, press, readDiary } = await renderDiary();
+  const { adapters, readDiary } = await renderWithPrediction();
   const error = new Error('App Group is unavailable');
   const publishTimeline = jest
     .spyOn(adapters.widgetHost, 'publishTimeline')
     .mockRejectedValue(error);
   jest.spyOn(adapters.widgetHost, 'clearTimeline').mockRejectedValue(error);
-  await press(/^Angry/);
+  await pressTopmostControl(/^Angry/);
   expect(publishTimeline).toHaveBeenCalled();
-  expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+  expect(getButton('Undo')).toBeOnTheScreen();
   expect((await readDiary()).moodEntries).toHaveLength(1);
 });
 
 test('the Widget screen previews both sizes with the diary', async () => {
-  const { press, openWidgetScreen } = await renderDiary();
-  await press(/^Angry/);
-  await openWidgetScreen();
+  await renderWithPrediction();
+  await pressTopmostControl(/^Angry/);
+  await pressControls('Settings', /^Home screen widget/);
   expect(
     screen.getByRole('img', {
       name: /^Small widget: PMS, 5 days until period/,
@@ -57,9 +54,9 @@ test('the Widget screen previews both sizes with the diary', async () => {
 });
 
 test('hiding the details removes them from the preview and the stored timeline', async () => {
-  const { press, openWidgetScreen, readTimeline } = await renderDiary();
-  await openWidgetScreen();
-  await press('Hide details', 'switch');
+  const { readTimeline } = await renderWithPrediction();
+  await pressControls('Settings', /^Home screen widget/);
+  await pressTopmostControl('Hide details', 'switch');
   expect(
     screen.getByRole('img', { name: 'Small widget: Open app' }),
   ).toBeOnTheScreen();
@@ -67,11 +64,11 @@ test('hiding the details removes them from the preview and the stored timeline',
 });
 
 test('the user can show the details that the app lock hides', async () => {
-  const { press, openWidgetScreen, readTimeline } = await renderDiary({
+  const { readTimeline } = await renderWithPrediction({
     diary: { settings: { appLockEnabled: true } },
   });
-  await openWidgetScreen();
+  await pressControls('Settings', /^Home screen widget/);
   expect(readTimeline().entries).toEqual([]);
-  await press('Hide details', 'switch');
+  await pressTopmostControl('Hide details', 'switch');
   expect(readTimeline().entries[0].headline).toBe('5 days');
 });

@@ -22,7 +22,7 @@ function listDefinedResources(): string[] {
   });
 }
 
-it('defines every resource that an XML file refers to', () => {
+test('defines every resource that an XML file refers to', () => {
   const references = listNativeFiles(/^android\/.*\.xml$/).flatMap(
     path => readText(path).match(/(?<=["'>]@)\w+\/\w+/g) ?? [],
   );
@@ -31,7 +31,7 @@ it('defines every resource that an XML file refers to', () => {
   expect(listDefinedResources()).toEqual(expect.arrayContaining(ownReferences));
 });
 
-it('has a Kotlin class for every component of the manifest', () => {
+test('has a Kotlin class for every component of the manifest', () => {
   const classPaths = listAttributes(
     readXml(`${ANDROID_MAIN}/AndroidManifest.xml`),
     '*',
@@ -42,7 +42,7 @@ it('has a Kotlin class for every component of the manifest', () => {
   expect(listNativeFiles(/\.kt$/)).toEqual(expect.arrayContaining(classPaths));
 });
 
-it('updates the widget at the shortest period that Android allows', () => {
+test('updates the widget at the shortest period that Android allows', () => {
   const info = readXml(`${ANDROID_MAIN}/res/xml/today_widget_info.xml`);
   expect(info.getAttribute('android:updatePeriodMillis')).toBe('1800000');
 });

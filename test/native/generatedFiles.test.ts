@@ -16,21 +16,24 @@ function listStalePaths(files): string[] {
   );
 }
 
-it('has the output of `npm run generate:native-strings`', async () => {
+test('has the output of `npm run generate:native-strings`', async () => {
   expect(listStalePaths(await createNativeStrings())).toEqual([]);
 });
 
-it('has the output of `npm run generate:icons`', () => {
+test('has the output of `npm run generate:icons`', () => {
   expect(listStalePaths(createIcons())).toEqual([]);
 });
 
-it.each(listNativeFiles(/AppIcon.*\.png$/))('%s has no alpha channel', path => {
-  expect(readFileSync(resolvePath(path))[PNG_COLOR_TYPE_OFFSET]).toBe(
-    PNG_COLOR_TYPE_RGB,
-  );
-});
+test.each(listNativeFiles(/AppIcon.*\.png$/))(
+  '%s has no alpha channel',
+  path => {
+    expect(readFileSync(resolvePath(path))[PNG_COLOR_TYPE_OFFSET]).toBe(
+      PNG_COLOR_TYPE_RGB,
+    );
+  },
+);
 
-it.each([
+test.each([
   ["l'app", "l\\'app"],
   ['"A" & <B>', '\\"A\\" &amp; &lt;B>'],
   ['@home?', '\\@home?'],

@@ -37,7 +37,7 @@ function readStringConstant(path: string, name: string): string {
 }
 
 describe('the app', () => {
-  it('registers the component that both platforms start', () => {
+  test('registers the component that both platforms start', () => {
     expect(readText(`${KOTLIN_DIRECTORY}/MainActivity.kt`)).toContain(
       `getMainComponentName(): String = "${appName}"`,
     );
@@ -46,7 +46,7 @@ describe('the app', () => {
     );
   });
 
-  it('has the version of package.json on both platforms', () => {
+  test('has the version of package.json on both platforms', () => {
     expect(readText('android/app/build.gradle')).toContain(
       `versionName "${version}"`,
     );
@@ -55,7 +55,7 @@ describe('the app', () => {
     ).toEqual(new Set([version]));
   });
 
-  it('sets the UserDefaults key that the iOS privacy cover reads', () => {
+  test('sets the UserDefaults key that the iOS privacy cover reads', () => {
     expect(
       readStringConstant('ios/Ebbnote/PrivacyCover.swift', 'enabledKey'),
     ).toBe(
@@ -66,7 +66,7 @@ describe('the app', () => {
     );
   });
 
-  it('has the drawable that notifications use as their small icon', () => {
+  test('has the drawable that notifications use as their small icon', () => {
     const [iconName] = readText('src/platform/native/notifier.ts').match(
       /\bic_\w+/,
     );
@@ -75,7 +75,7 @@ describe('the app', () => {
     );
   });
 
-  it('has the English purpose strings of the catalog in Info.plist', () => {
+  test('has the English purpose strings of the catalog in Info.plist', () => {
     expect(Object.values(englishCatalog.widget.native)).toEqual(
       expect.arrayContaining(
         Object.keys(infoPlist)
@@ -87,7 +87,7 @@ describe('the app', () => {
 });
 
 describe('the link to Today', () => {
-  it('is handled by the Android activity', () => {
+  test('is handled by the Android activity', () => {
     const [activity] = findElements(manifest, 'activity');
     const urls = findElements(activity, 'data').map(
       data =>
@@ -96,13 +96,13 @@ describe('the link to Today', () => {
     expect(urls).toEqual([TODAY_URL]);
   });
 
-  it('has its scheme registered on iOS', () => {
+  test('has its scheme registered on iOS', () => {
     expect(infoPlist.CFBundleURLTypes).toMatchObject([
       { CFBundleURLSchemes: [URL_SCHEME] },
     ]);
   });
 
-  it('is opened by the iOS widget', () => {
+  test('is opened by the iOS widget', () => {
     expect(widgetSource).toContain(`.widgetURL(URL(string: "${TODAY_URL}"))`);
   });
 });
@@ -112,27 +112,27 @@ describe('the widget', () => {
   const storagePath = 'ios/Shared/WidgetStorage.swift';
   const appGroup = readStringConstant(hostPath, 'APP_GROUP');
 
-  it('has the name of the Android receiver', () => {
+  test('has the name of the Android receiver', () => {
     expect(listAttributes(manifest, 'receiver', 'android:name')).toEqual([
       `.${ANDROID_WIDGET_NAME}`,
     ]);
   });
 
-  it('is read on iOS from the App Group and key that the app writes', () => {
+  test('is read on iOS from the App Group and key that the app writes', () => {
     expect(readStringConstant(storagePath, 'appGroup')).toBe(appGroup);
     expect(readStringConstant(storagePath, 'timelineKey')).toBe(
       readStringConstant(hostPath, 'TIMELINE_KEY'),
     );
   });
 
-  it.each(listNativeFiles(/\.entitlements$/))(
+  test.each(listNativeFiles(/\.entitlements$/))(
     'has its App Group in %s',
     path => {
       expect(Object.values(readPlist(path))).toEqual([[appGroup]]);
     },
   );
 
-  it('has an iOS asset for every icon and color that it names', () => {
+  test('has an iOS asset for every icon and color that it names', () => {
     const assetNames = readdirSync(
       resolvePath('ios/EbbnoteWidget/Assets.xcassets'),
     ).map(name => name.split('.')[0]);
@@ -144,7 +144,7 @@ describe('the widget', () => {
     );
   });
 
-  it('has an iOS string for every key that it names', () => {
+  test('has an iOS string for every key that it names', () => {
     const { strings } = JSON.parse(
       readText('ios/EbbnoteWidget/Localizable.xcstrings'),
     );
@@ -183,7 +183,7 @@ describe('the Swift timeline', () => {
     }
   }
 
-  it.each(STRUCT_NAMES)('declares %s with the fields of its schema', name => {
+  test.each(STRUCT_NAMES)('declares %s with the fields of its schema', name => {
     const declarations = swiftTree
       .find({ rule: { kind: 'class_declaration', regex: `^struct ${name}:` } })
       .findAll({ rule: { kind: 'property_declaration' } })
@@ -195,7 +195,7 @@ describe('the Swift timeline', () => {
     expect(declarations).toEqual(expectedDeclarations);
   });
 
-  it('supports the version that the app writes', () => {
+  test('supports the version that the app writes', () => {
     expect(swiftTree.text()).toContain(
       `supportedVersion = ${widget.WIDGET_TIMELINE_VERSION}\n`,
     );
@@ -209,7 +209,7 @@ describe('fonts', () => {
   const toFileNames = families =>
     families.filter(Boolean).map(family => `${family}.ttf`);
 
-  it('exist for every family that the theme names', () => {
+  test('exist for every family that the theme names', () => {
     const families = LANGUAGES.flatMap(language =>
       (['regular', 'medium', 'semibold', 'bold'] as const).flatMap(weight => [
         createTextStyle(language, 1, 'body', weight).fontFamily,
@@ -219,11 +219,11 @@ describe('fonts', () => {
     expect(new Set(toFileNames(families))).toEqual(new Set(fontFiles));
   });
 
-  it('are all registered in the iOS app', () => {
+  test('are all registered in the iOS app', () => {
     expect(infoPlist.UIAppFonts).toEqual(fontFiles);
   });
 
-  it('are registered in the iOS widget if a timeline names them', () => {
+  test('are registered in the iOS widget if a timeline names them', () => {
     const families = LANGUAGES.flatMap(language => {
       const style = createWidgetStyle(
         createColorAdapter(DEFAULT_SETTINGS),
@@ -236,7 +236,7 @@ describe('fonts', () => {
     ).toEqual(new Set(toFileNames(families)));
   });
 
-  it('are in an asset directory of the Android app', () => {
+  test('are in an asset directory of the Android app', () => {
     const [, directory] = readText('android/app/build.gradle').match(
       /assets\.srcDir "(.+)"/,
     );

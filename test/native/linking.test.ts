@@ -24,17 +24,17 @@ describe('autolinking', () => {
     );
   }
 
-  it('links every Android library but the iOS widget storage', () => {
+  test('links every Android library but the iOS widget storage', () => {
     expect(listUnlinkedLibraries('android')).toEqual([
       'react-native-shared-group-preferences',
     ]);
   });
 
-  it('links every iOS library', () => {
+  test('links every iOS library', () => {
     expect(listUnlinkedLibraries('ios')).toEqual([]);
   });
 
-  it('finds the Android app', () => {
+  test('finds the Android app', () => {
     expect(config.project.android).toMatchObject({
       applicationId: 'app.ebbnote',
       mainActivity: '.MainActivity',
@@ -58,7 +58,7 @@ describe('codegen', () => {
 
   afterAll(() => rmSync(outputDirectory, { recursive: true }));
 
-  it.each([
+  test.each([
     [
       'KeyguardModule',
       'abstract boolean isDeviceSecure();',
@@ -82,7 +82,7 @@ describe('codegen', () => {
     },
   );
 
-  it('generates the dependency provider that AppDelegate uses', () => {
+  test('generates the dependency provider that AppDelegate uses', () => {
     expect(
       readdirSync(
         join(outputDirectory, 'build/generated/ios/ReactAppDependencyProvider'),
@@ -91,7 +91,7 @@ describe('codegen', () => {
   });
 });
 
-it('resolves the core of Notifee only from its directory in node_modules', () => {
+test('resolves the core of Notifee only from its directory in node_modules', () => {
   const [, repositoryPath] = readText('android/build.gradle').match(
     /exclusiveContent \{[^}]*"\$rootDir\/(.+)"/,
   );

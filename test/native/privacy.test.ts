@@ -75,20 +75,20 @@ async function listReleasePermissions() {
 }
 
 describe('Android', () => {
-  it('requests only the allowed permissions in a release build', async () => {
+  test('requests only the allowed permissions in a release build', async () => {
     expect(await listReleasePermissions()).toEqual(
       new Set(ALLOWED_RELEASE_PERMISSIONS),
     );
   });
 
-  it('limits the storage permissions to Android 10', () => {
+  test('limits the storage permissions to Android 10', () => {
     const maxSdkVersions = findElements(mainManifest, 'uses-permission')
       .filter(element => /STORAGE/.test(element.getAttribute('android:name')))
       .map(element => element.getAttribute('android:maxSdkVersion'));
     expect(maxSdkVersions).toEqual(['29', '29']);
   });
 
-  it('turns off backup', () => {
+  test('turns off backup', () => {
     const [application] = findElements(mainManifest, 'application');
     expect(application.getAttribute('android:allowBackup')).toBe('false');
     expect(application.getAttribute('android:dataExtractionRules')).toBe(
@@ -96,7 +96,7 @@ describe('Android', () => {
     );
   });
 
-  it.each(['cloud-backup', 'device-transfer'])(
+  test.each(['cloud-backup', 'device-transfer'])(
     'excludes all app data from %s',
     tagName => {
       const rules = readXml(
@@ -116,28 +116,28 @@ describe('Android', () => {
     },
   );
 
-  it('exports only the main activity', () => {
+  test('exports only the main activity', () => {
     const exportedNames = findElements(mainManifest, '*')
       .filter(element => element.getAttribute('android:exported') === 'true')
       .map(element => element.getAttribute('android:name'));
     expect(exportedNames).toEqual(['.MainActivity']);
   });
 
-  it('keeps the widget off the lock screen', () => {
+  test('keeps the widget off the lock screen', () => {
     const info = readXml(`${ANDROID_MAIN}/res/xml/today_widget_info.xml`);
     expect(info.getAttribute('android:widgetCategory')).toContain(
       'not_keyguard',
     );
   });
 
-  it("patches the widget library to give the widget's image a random name", () => {
+  test("patches the widget library to give the widget's image a random name", () => {
     const version = dependencies['react-native-android-widget'];
     expect(
       readText(`patches/react-native-android-widget+${version}.patch`),
     ).toMatch(/^\+\s+String fileName = .*UUID\.randomUUID\(\)/m);
   });
 
-  it('uses the debug key only for debug builds', () => {
+  test('uses the debug key only for debug builds', () => {
     const gradleFile = readText('android/app/build.gradle');
     expect(
       gradleFile.match(/\w+(?= \{\s+signingConfig signingConfigs\.debug)/g),
@@ -148,7 +148,7 @@ describe('Android', () => {
 describe('iOS', () => {
   const infoPlist = readPlist('ios/Ebbnote/Info.plist');
 
-  it('has a purpose string only for Face ID and the photo picker', () => {
+  test('has a purpose string only for Face ID and the photo picker', () => {
     expect(
       Object.keys(infoPlist).filter(key => key.endsWith('UsageDescription')),
     ).toEqual([
@@ -160,7 +160,7 @@ describe('iOS', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     'UIFileSharingEnabled',
     'LSSupportsOpeningDocumentsInPlace',
     'UIBackgroundModes',
@@ -169,7 +169,7 @@ describe('iOS', () => {
   });
 
   describe.each(['Ebbnote', 'EbbnoteWidget'])('target %s', targetName => {
-    it('has no entitlement but the App Group', () => {
+    test('has no entitlement but the App Group', () => {
       const entitlements = readPlist(
         `ios/${targetName}/${targetName}.entitlements`,
       );
@@ -178,7 +178,7 @@ describe('iOS', () => {
       ]);
     });
 
-    it('declares no tracking and no collected data', () => {
+    test('declares no tracking and no collected data', () => {
       expect(
         readPlist(`ios/${targetName}/PrivacyInfo.xcprivacy`),
       ).toMatchObject({

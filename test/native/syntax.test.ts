@@ -8,7 +8,7 @@ import {
 import { listSyntaxErrors, parseSource, readSourceTree } from './sourceTree';
 
 describe('the parsers', () => {
-  it.each([
+  test.each([
     ['swift', 'struct Entry { let date: }'],
     ['swift', 'func load() { print(1 }'],
     ['kotlin', 'class Entry { fun load( {} }'],
@@ -16,29 +16,29 @@ describe('the parsers', () => {
     expect(listSyntaxErrors(parseSource(language, source))).not.toEqual([]);
   });
 
-  it('reject an unclosed XML element', () => {
+  test('reject an unclosed XML element', () => {
     expect(() => parseXml('<dict><key>a</dict>')).toThrow();
   });
 });
 
-it.each(listNativeFiles(/\.(swift|kt)$/))('%s has no syntax error', path => {
+test.each(listNativeFiles(/\.(swift|kt)$/))('%s has no syntax error', path => {
   expect(listSyntaxErrors(readSourceTree(path))).toEqual([]);
 });
 
-it.each(listNativeFiles(/\.(xml|svg|storyboard|xcscheme)$/))(
+test.each(listNativeFiles(/\.(xml|svg|storyboard|xcscheme)$/))(
   '%s is well-formed XML',
   path => {
     expect(() => readXml(path)).not.toThrow();
   },
 );
 
-it.each(listNativeFiles(/\.(plist|entitlements|xcprivacy)$/))(
+test.each(listNativeFiles(/\.(plist|entitlements|xcprivacy)$/))(
   '%s is a property list',
   path => {
     expect(() => readPlist(path)).not.toThrow();
   },
 );
 
-it.each(listNativeFiles(/\.(json|xcstrings)$/))('%s is JSON', path => {
+test.each(listNativeFiles(/\.(json|xcstrings)$/))('%s is JSON', path => {
   expect(() => JSON.parse(readText(path))).not.toThrow();
 });

@@ -4,7 +4,7 @@ import widgetIcons from '../../src/assets/widgetIcons.json';
 import { MOOD_ICONS } from '../../src/components/MoodIcon';
 import { PHASE_ICONS } from '../../src/components/PhaseBadge';
 
-it.each(Object.entries({ ...PHASE_ICONS, ...MOOD_ICONS }))(
+test.each(Object.entries({ ...PHASE_ICONS, ...MOOD_ICONS }))(
   "the widget's %s icon has the shapes of the app's",
   (name, AppIcon) => {
     const view = render(<AppIcon />);

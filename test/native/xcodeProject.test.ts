@@ -17,12 +17,12 @@ import {
   projectObjects,
 } from './xcodeProject';
 
-it('refers only to objects that it defines', () => {
+test('refers only to objects that it defines', () => {
   const ids = readText(PROJECT_PATH).match(/\b[\dA-F]{24}\b/g);
   expect(new Set(ids)).toEqual(new Set(Object.keys(projectObjects)));
 });
 
-it('declares every language as a region', () => {
+test('declares every language as a region', () => {
   expect(findObject('PBXProject').knownRegions).toEqual(
     expect.arrayContaining(LANGUAGES),
   );
@@ -32,7 +32,7 @@ describe.each(['Ebbnote', 'EbbnoteWidget'])('target %s', targetName => {
   const infoPlist = readPlist(`ios/${targetName}/Info.plist`);
   const resources = listPhaseFiles(targetName, 'PBXResourcesBuildPhase');
 
-  it('compiles its own and the shared Swift files', () => {
+  test('compiles its own and the shared Swift files', () => {
     expect(listPhaseFiles(targetName, 'PBXSourcesBuildPhase').sort()).toEqual(
       listNativeFiles(
         new RegExp(`^ios/(${targetName}|Shared)/.*\\.swift$`),
@@ -40,25 +40,25 @@ describe.each(['Ebbnote', 'EbbnoteWidget'])('target %s', targetName => {
     );
   });
 
-  it('copies only resources that exist', () => {
+  test('copies only resources that exist', () => {
     expect(resources.filter(path => !existsSync(resolvePath(path)))).toEqual(
       [],
     );
   });
 
-  it('copies its asset catalog, string catalog and privacy manifest', () => {
+  test('copies its asset catalog, string catalog and privacy manifest', () => {
     const expectedPaths = readdirSync(resolvePath(`ios/${targetName}`))
       .filter(name => /\.(xcassets|xcstrings|xcprivacy|storyboard)$/.test(name))
       .map(name => `ios/${targetName}/${name}`);
     expect(resources).toEqual(expect.arrayContaining(expectedPaths));
   });
 
-  it('copies the fonts that its Info.plist registers', () => {
+  test('copies the fonts that its Info.plist registers', () => {
     const fontFiles = resources.filter(path => path.endsWith('.ttf'));
     expect(fontFiles.map(path => basename(path))).toEqual(infoPlist.UIAppFonts);
   });
 
-  it('uses its own Info.plist and entitlements in Debug and Release', () => {
+  test('uses its own Info.plist and entitlements in Debug and Release', () => {
     const expectedSettings = {
       INFOPLIST_FILE: `${targetName}/Info.plist`,
       CODE_SIGN_ENTITLEMENTS: `${targetName}/${targetName}.entitlements`,
@@ -69,39 +69,39 @@ describe.each(['Ebbnote', 'EbbnoteWidget'])('target %s', targetName => {
     ]);
   });
 
-  it('inherits its version from the project, because the App Store requires equal versions', () => {
+  test('inherits its version from the project, because the App Store requires equal versions', () => {
     const settingNames = listBuildSettings(targetName).flatMap(Object.keys);
     expect(settingNames).not.toContain('MARKETING_VERSION');
     expect(settingNames).not.toContain('CURRENT_PROJECT_VERSION');
   });
 
-  it('declares every language', () => {
+  test('declares every language', () => {
     expect(infoPlist.CFBundleLocalizations).toEqual(LANGUAGES);
   });
 });
 
 describe('the widget extension', () => {
-  it('is built before the app', () => {
+  test('is built before the app', () => {
     const { dependencies } = findObject('PBXNativeTarget', 'Ebbnote');
     expect(
       dependencies.map(id => getObject(getObject(id).target).name),
     ).toEqual(['EbbnoteWidget']);
   });
 
-  it('is embedded in the app', () => {
+  test('is embedded in the app', () => {
     expect(listPhaseFiles('Ebbnote', 'PBXCopyFilesBuildPhase')).toEqual([
       'ios/EbbnoteWidget.appex',
     ]);
   });
 
-  it('is embedded before the bundle script runs, which avoids a dependency cycle in Xcode', () => {
+  test('is embedded before the bundle script runs, which avoids a dependency cycle in Xcode', () => {
     const phaseNames = listBuildPhases('Ebbnote').map(phase => phase.name);
     expect(phaseNames.indexOf('Embed Foundation Extensions')).toBeLessThan(
       phaseNames.indexOf('Bundle React Native code and images'),
     );
   });
 
-  it("has a bundle identifier under the app's", () => {
+  test("has a bundle identifier under the app's", () => {
     const getIdentifiers = targetName =>
       listBuildSettings(targetName).map(
         settings => settings.PRODUCT_BUNDLE_IDENTIFIER,

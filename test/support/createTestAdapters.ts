@@ -36,7 +36,7 @@ const sqlJsPromise = initSqlJs();
  *
  * @example
  * const adapters = await createTestAdapters({ scenario: 'threePeriods' });
- * const store = createAppStore(await initializeApp(adapters));
+ * const store = await launchStore(adapters);
  */
 export async function createTestAdapters({
   now = '2027-03-21T14:05',

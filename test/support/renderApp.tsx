@@ -4,6 +4,7 @@ import { App } from '../../src/App';
 import { readDiary } from '../../src/database/diaryTables';
 import { initializeApp } from '../../src/services/initializeApp';
 import { createTestAdapters, type TestOptions } from './createTestAdapters';
+import { filterKnownWarnings } from './filterKnownWarnings';
 import { advanceTimers } from './interactions';
 
 export { screen, waitFor, within } from '@testing-library/react-native';
@@ -19,6 +20,8 @@ interface RenderOptions extends TestOptions {
   beforeLaunch?(adapters: FakeAdapters): void | Promise<void>;
 }
 
+filterKnownWarnings();
+
 afterEach(() => {
   jest.useRealTimers();
 });
@@ -27,8 +30,8 @@ afterEach(() => {
  * Launches the whole app on fake adapters and Jest's fake timers.
  *
  * @example
- * const { user, adapters, readDiary } = await renderApp({ scenario: 'threePeriods' });
- * await user.press(screen.getByRole('button', { name: 'Happy' }));
+ * const { readDiary } = await renderApp({ scenario: 'threePeriods' });
+ * await pressControl(/^Happy,/);
  * expect((await readDiary()).moodEntries).toHaveLength(1);
  */
 export async function renderApp({

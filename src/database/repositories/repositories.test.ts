@@ -67,18 +67,18 @@ describe.each([
   ['treatments', ['treatment']],
   ['reminders', ['reminder']],
 ])('%s', (tableName, key) => {
-  it('returns a record as it was saved', () => {
+  test('returns a record as it was saved', () => {
     saveRecord(tableName);
     expect(database[tableName].listAll()).toEqual([RECORDS[tableName]]);
   });
 
-  it('keeps one row when a record is saved twice', () => {
+  test('keeps one row when a record is saved twice', () => {
     saveRecord(tableName);
     saveRecord(tableName);
     expect(database[tableName].listAll()).toHaveLength(1);
   });
 
-  it('removes a record by its key', () => {
+  test('removes a record by its key', () => {
     saveRecord(tableName);
     database[tableName].remove(...key);
     expect(database[tableName].listAll()).toEqual([]);
@@ -86,7 +86,7 @@ describe.each([
 });
 
 describe('constraints', () => {
-  it.each([
+  test.each([
     ['an end before the start', 'periods', { endDate: '2027-02-28' }],
     ['a length of 16 days', 'periods', { endDate: '2027-03-16' }],
     ['an unknown review', 'periods', { cycleReview: 'maybe' }],
@@ -114,7 +114,7 @@ describe('constraints', () => {
     expect(() => saveRecord(tableName, changes)).toThrow('CHECK constraint');
   });
 
-  it.each(['periods', 'trackingPauses'])(
+  test.each(['periods', 'trackingPauses'])(
     'rejects a second open record in %s',
     tableName => {
       saveRecord(tableName, { endDate: null });
@@ -128,27 +128,27 @@ describe('constraints', () => {
     },
   );
 
-  it('rejects two periods with the same start', () => {
+  test('rejects two periods with the same start', () => {
     saveRecord('periods');
     expect(() => saveRecord('periods', { id: 'second' })).toThrow(
       'UNIQUE constraint',
     );
   });
 
-  it('counts the length of a note in code points', () => {
+  test('counts the length of a note in code points', () => {
     const note = '𠮷'.repeat(MAX_MOOD_NOTE_LENGTH);
     saveRecord('moodEntries', { note });
     expect(database.moodEntries.listAll()[0].note).toBe(note);
   });
 
-  it('accepts every symptom of the model', () => {
+  test('accepts every symptom of the model', () => {
     SYMPTOMS.forEach(symptom =>
       saveRecord('symptomEntries', { id: symptom, symptom }),
     );
     expect(database.symptomEntries.listAll()).toHaveLength(SYMPTOMS.length);
   });
 
-  it('accepts every check-in item of the model', () => {
+  test('accepts every check-in item of the model', () => {
     CHECK_IN_ITEMS.forEach(item => saveRecord('checkInRatings', { item }));
     expect(database.checkInRatings.listAll()).toHaveLength(
       CHECK_IN_ITEMS.length,
@@ -157,7 +157,7 @@ describe('constraints', () => {
 });
 
 describe('entries by date', () => {
-  it('includes both ends of a range, oldest first', () => {
+  test('includes both ends of a range, oldest first', () => {
     ['2027-04-01', '2027-03-31', '2027-03-01', '2027-02-28'].forEach(
       entryDate =>
         database.moodEntries.save(createMoodEntry({ date: entryDate })),
@@ -172,11 +172,11 @@ describe('entries by date', () => {
     ]);
   });
 
-  it('has no first date while the table is empty', () => {
+  test('has no first date while the table is empty', () => {
     expect(database.moodEntries.getFirstDate()).toBeNull();
   });
 
-  it('replaces the severity of a symptom on the same date', () => {
+  test('replaces the severity of a symptom on the same date', () => {
     saveRecord('symptomEntries');
     saveRecord('symptomEntries', { id: 'second', severity: 'severe' });
     expect(database.symptomEntries.listAll()).toMatchObject([
@@ -186,17 +186,17 @@ describe('entries by date', () => {
 });
 
 describe('single-row tables', () => {
-  it('returns the default settings before any is saved', () => {
+  test('returns the default settings before any is saved', () => {
     expect(database.settings.read()).toEqual(DEFAULT_SETTINGS);
   });
 
-  it.each([true, false, null])('keeps the setting value %s', value => {
+  test.each([true, false, null])('keeps the setting value %s', value => {
     const settings = { ...DEFAULT_SETTINGS, widgetDetailsHidden: value };
     database.settings.save(settings);
     expect(database.settings.read()).toEqual(settings);
   });
 
-  it('replaces the support plan', () => {
+  test('replaces the support plan', () => {
     const plan = { contactName: 'Sam', contactPhone: '', planText: 'Walk' };
     database.supportPlan.save({ ...plan, contactName: 'Alex' });
     database.supportPlan.save(plan);

@@ -1,27 +1,14 @@
+import { createPeriod } from '../../../test/support/createPeriods';
+import { createReminder } from '../../../test/support/createRecords';
 import { EMPTY_SUPPORT_PLAN } from '../model';
 import { EMPTY_RECORDS } from './diaryRecords';
 import { planMerge } from './planMerge';
 
-const merge = (existing, incoming) =>
+const planTableMerge = (existing, incoming) =>
   planMerge(
     { ...EMPTY_RECORDS, ...existing },
     { ...EMPTY_RECORDS, ...incoming },
   );
-const createPeriod = (startDate, endDate, cycleReview = null) => ({
-  id: startDate,
-  startDate,
-  endDate,
-  createdAt: 0,
-  cycleReview,
-});
-const createReminder = (id, message = id) => ({
-  id,
-  time: '21:00',
-  message,
-  enabled: true,
-  notificationId: null,
-  cycleWindow: null,
-});
 const DATE = '2027-01-10';
 const CRAMPS = { id: 'a', date: DATE, symptom: 'cramps' };
 const ANGER = { id: 'a', date: DATE, kind: 'anger', origin: 'user' };
@@ -59,8 +46,8 @@ test.each([
   ],
   [
     'an equal reminder under another id',
-    { reminders: [createReminder('a')] },
-    { reminders: [createReminder('b', 'a')] },
+    { reminders: [createReminder({ id: 'a', message: 'a' })] },
+    { reminders: [createReminder({ id: 'b', message: 'a' })] },
   ],
   [
     'an overlapping pause',
@@ -73,7 +60,7 @@ test.each([
     { supportPlan: { ...EMPTY_SUPPORT_PLAN, planText: 'b' } },
   ],
 ])('the diary wins over %s', (_, existing, incoming) => {
-  expect(merge(existing, incoming)).toMatchObject({
+  expect(planTableMerge(existing, incoming)).toMatchObject({
     additions: EMPTY_RECORDS,
     skippedItems: [{ reason: 'alreadyInDiary' }],
   });
@@ -81,8 +68,10 @@ test.each([
 
 test('a second logged mood of the same date and kind is added', () => {
   expect(
-    merge({ moodEntries: [ANGER] }, { moodEntries: [{ ...ANGER, id: 'b' }] })
-      .additions.moodEntries,
+    planTableMerge(
+      { moodEntries: [ANGER] },
+      { moodEntries: [{ ...ANGER, id: 'b' }] },
+    ).additions.moodEntries,
   ).toHaveLength(1);
 });
 
@@ -96,17 +85,17 @@ test.each([
     createPeriod(DATE, '2027-01-14'),
     createPeriod('2027-02-10', null),
   ];
-  expect(merge({ periods }, { periods: [period] }).skippedItems).toEqual([
-    { reason: 'periodConflict', period },
-  ]);
+  expect(
+    planTableMerge({ periods }, { periods: [period] }).skippedItems,
+  ).toEqual([{ reason: 'periodConflict', period }]);
 });
 
 test('a period added inside a reviewed cycle clears the review', () => {
   const periods = [
-    createPeriod('2027-01-01', '2027-01-05', 'excluded'),
+    { ...createPeriod('2027-01-01', '2027-01-05'), cycleReview: 'excluded' },
     createPeriod('2027-02-26', null),
   ];
-  const plan = merge(
+  const plan = planTableMerge(
     { periods },
     { periods: [createPeriod('2027-01-29', '2027-02-02')] },
   );
@@ -117,20 +106,27 @@ test('a period added inside a reviewed cycle clears the review', () => {
 
 test('an added cycle keeps its review', () => {
   const periods = [
-    createPeriod('2027-01-01', '2027-01-05', 'excluded'),
+    { ...createPeriod('2027-01-01', '2027-01-05'), cycleReview: 'excluded' },
     createPeriod('2027-02-26', null),
   ];
-  expect(merge({}, { periods }).additions.periods).toEqual(periods);
+  expect(planTableMerge({}, { periods }).additions.periods).toEqual(periods);
 });
 
 test('reminders over the limit are reported', () => {
   const reminders = Array.from({ length: 19 }, (_, index) =>
-    createReminder(`r${index}`),
+    createReminder({ id: `r${index}`, message: `r${index}` }),
   );
-  const plan = merge(
+  const plan = planTableMerge(
     { reminders },
-    { reminders: [createReminder('a'), createReminder('b')] },
+    {
+      reminders: [
+        createReminder({ id: 'a', message: 'a' }),
+        createReminder({ id: 'b', message: 'b' }),
+      ],
+    },
   );
-  expect(plan.additions.reminders).toEqual([createReminder('a')]);
+  expect(plan.additions.reminders).toEqual([
+    createReminder({ id: 'a', message: 'a' }),
+  ]);
   expect(plan.skippedItems).toEqual([{ reason: 'reminderLimit' }]);
 });

@@ -2,7 +2,7 @@ import { summarizeDays } from './daySummary';
 
 const date = '2027-03-21';
 
-it('keeps the highest level of each kind, not the latest', () => {
+test('keeps the highest level of each kind, not the latest', () => {
   const moodEntries = [
     { date, kind: 'anger', level: 3 },
     { date, kind: 'happiness', level: 4 },
@@ -14,7 +14,7 @@ it('keeps the highest level of each kind, not the latest', () => {
   });
 });
 
-it('counts the symptoms of each date separately', () => {
+test('counts the symptoms of each date separately', () => {
   const summaries = summarizeDays(
     [],
     [{ date }, { date: '2027-03-20' }, { date }],

@@ -12,18 +12,18 @@ const SUNDAY = 0;
 const MONDAY = 1;
 
 describe('listWeeks', () => {
-  it('starts a month that begins on Sunday in the last column of a Monday week', () => {
+  test('starts a month that begins on Sunday in the last column of a Monday week', () => {
     expect(listWeeks('2027-08-01', MONDAY)[0]).toEqual([
       ...Array(6).fill(null),
       '2027-08-01',
     ]);
   });
 
-  it('starts the same month in the first column of a Sunday week', () => {
+  test('starts the same month in the first column of a Sunday week', () => {
     expect(listWeeks('2027-08-01', SUNDAY)[0][0]).toBe('2027-08-01');
   });
 
-  it.each([
+  test.each([
     ['2027-02-01', 4],
     ['2027-03-01', 5],
     ['2027-05-01', 6],
@@ -31,11 +31,11 @@ describe('listWeeks', () => {
     expect(listWeeks(month, MONDAY)).toHaveLength(weekCount);
   });
 
-  it('includes 29 February in a leap year', () => {
+  test('includes 29 February in a leap year', () => {
     expect(listWeeks('2028-02-01', MONDAY).flat()).toContain('2028-02-29');
   });
 
-  it('puts every day of any month once under its weekday', () => {
+  test('puts every day of any month once under its weekday', () => {
     fc.assert(
       fc.property(fc.nat(1200), fc.nat(6), (monthOffset, firstWeekday) => {
         const month = addMonths('1960-01-01', monthOffset);
@@ -59,13 +59,13 @@ describe('listWeeks', () => {
 describe('listColumnSpans', () => {
   const [firstWeek] = listWeeks('2027-04-01', MONDAY);
 
-  it('joins adjacent days and skips the cells of other months', () => {
+  test('joins adjacent days and skips the cells of other months', () => {
     expect(listColumnSpans(firstWeek, () => true)).toEqual([
       { firstColumn: 3, columnCount: 4 },
     ]);
   });
 
-  it('splits at an excluded day', () => {
+  test('splits at an excluded day', () => {
     expect(listColumnSpans(firstWeek, date => date !== '2027-04-02')).toEqual([
       { firstColumn: 3, columnCount: 1 },
       { firstColumn: 5, columnCount: 2 },
@@ -76,25 +76,25 @@ describe('listColumnSpans', () => {
 describe('listCalendarMonths', () => {
   const CURRENT_DATE = '2027-03-31';
 
-  it('starts two years before the first record', () => {
+  test('starts two years before the first record', () => {
     expect(listCalendarMonths('2017-06-15', CURRENT_DATE)[0]).toBe(
       '2015-06-01',
     );
   });
 
-  it('ends a year after the current month', () => {
+  test('ends a year after the current month', () => {
     expect(listCalendarMonths(CURRENT_DATE, CURRENT_DATE).pop()).toBe(
       '2028-03-01',
     );
   });
 
-  it('includes the current month when the clock is set before every record', () => {
+  test('includes the current month when the clock is set before every record', () => {
     expect(listCalendarMonths('2035-01-01', CURRENT_DATE)).toContain(
       '2027-03-01',
     );
   });
 
-  it('stays bounded for a record with an implausible year', () => {
+  test('stays bounded for a record with an implausible year', () => {
     expect(listCalendarMonths('0027-01-01', CURRENT_DATE)[0]).toBe(
       '1975-03-01',
     );

@@ -7,8 +7,8 @@ import { ImportError, parseImportFile } from '.';
 const TODAY = '2027-03-21';
 const DRIP_HEADER = 'date,bleeding.value,note.value';
 
-const parse = (text, options?) => parseImportFile(text, TODAY, options);
-const parseFixture = name => parse(readFixture(`import/${name}`));
+const parseText = (text, options?) => parseImportFile(text, TODAY, options);
+const parseFixture = name => parseText(readFixture(`import/${name}`));
 const listPeriods = history =>
   history.periods.map(period => `${period.startDate}/${period.endDate}`);
 const listSymptoms = history =>
@@ -16,11 +16,11 @@ const listSymptoms = history =>
 const listReasons = history =>
   history.skippedItems.map(item => item.reason).sort();
 const parseBleedingDays = (...dates) =>
-  parse([DRIP_HEADER, ...dates.map(date => `${date},2,`)].join('\n'));
+  parseText([DRIP_HEADER, ...dates.map(date => `${date},2,`)].join('\n'));
 
 function getProblem(text) {
   try {
-    parse(text);
+    parseText(text);
     return null;
   } catch (error) {
     return error.problem;
@@ -72,13 +72,15 @@ describe('drip', () => {
   test('a file that a German spreadsheet saved is read', () => {
     expect(
       listSymptoms(
-        parse('Date;Bleeding value;Pain tender breasts\r\n18.11.2026;2;WAHR'),
+        parseText(
+          'Date;Bleeding value;Pain tender breasts\r\n18.11.2026;2;WAHR',
+        ),
       ),
     ).toEqual(['2026-11-18 breastTenderness']);
   });
 
   test('a note over the limit is shortened and reported', () => {
-    const { dayNotes, skippedItems } = parse(
+    const { dayNotes, skippedItems } = parseText(
       `${DRIP_HEADER}\n2027-01-01,,${'🌿'.repeat(2001)}`,
     );
     expect(dayNotes[0].text).toBe('🌿'.repeat(2000));
@@ -108,7 +110,9 @@ describe('Clue', () => {
 
   test('a malformed record is reported', () => {
     expect(
-      listReasons(parse('{"data":[{"day":"2027-01-01"},{"period":"light"}]}')),
+      listReasons(
+        parseText('{"data":[{"day":"2027-01-01"},{"period":"light"}]}'),
+      ),
     ).toEqual(['unreadableRecord']);
   });
 });
@@ -142,7 +146,7 @@ describe('Flo', () => {
       { period_start_date: '2027-02-01' },
     ];
     expect(
-      listReasons(parse(JSON.stringify({ operationalData: { cycles } }))),
+      listReasons(parseText(JSON.stringify({ operationalData: { cycles } }))),
     ).toEqual(['periodWithoutEnd']);
   });
 });
@@ -166,7 +170,7 @@ describe('periods', () => {
     ['periodOverlap', '2027-01-05,2027-01-07'],
     ['future', '2027-03-22,2027-03-25'],
   ])('%s is skipped and reported', (reason, row) => {
-    const history = parse(`2027-01-01,2027-01-05\n${row}`);
+    const history = parseText(`2027-01-01,2027-01-05\n${row}`);
     expect(listPeriods(history)).toEqual(['2027-01-01/2027-01-05']);
     expect(listReasons(history)).toEqual([reason]);
   });
@@ -202,7 +206,7 @@ describe('a spreadsheet', () => {
     '29. Januar 2027',
     '29 gennaio 2027',
   ])('reads the date %s', text => {
-    expect(parse(`"${text}"`).periods[0].startDate).toBe('2027-01-29');
+    expect(parseText(`"${text}"`).periods[0].startDate).toBe('2027-01-29');
   });
 
   test.each([
@@ -229,14 +233,14 @@ describe('a spreadsheet', () => {
       '2027-01-01,2027-01-05\n2027-01-01,2027-01-05\n2027-01-29,2027-02-02',
     ],
   ])('reads a table with %s', (_, text) => {
-    expect(listPeriods(parse(text))).toEqual([
+    expect(listPeriods(parseText(text))).toEqual([
       '2027-01-01/2027-01-05',
       '2027-01-29/2027-02-02',
     ]);
   });
 
   test('a field over 12 anywhere settles the date order', () => {
-    expect(parse('1/2/2026\n1/30/2026').periods[0].startDate).toBe(
+    expect(parseText('1/2/2026\n1/30/2026').periods[0].startDate).toBe(
       '2026-01-02',
     );
   });
@@ -252,7 +256,7 @@ describe('a spreadsheet', () => {
 
   test('the dateOrder option settles it', () => {
     expect(
-      parse('1/2/2026', { dateOrder: 'monthFirst' }).periods[0].startDate,
+      parseText('1/2/2026', { dateOrder: 'monthFirst' }).periods[0].startDate,
     ).toBe('2026-01-02');
   });
 
@@ -282,9 +286,9 @@ test.each([
   expect(getProblem(text)).toEqual({ code: 'unknownFormat', reason });
 });
 
-function findFault(text) {
+function findInvariantViolation(text) {
   try {
-    return findInvalidPeriod(parse(text).periods, TODAY);
+    return findInvalidPeriod(parseText(text).periods, TODAY);
   } catch (error) {
     return error instanceof ImportError ? null : error;
   }
@@ -299,7 +303,7 @@ test.each([
 ])('every mutation of %s gives valid periods or an ImportError', name => {
   fc.assert(
     fc.property(mutateText(readFixture(`import/${name}`)), text => {
-      expect(findFault(text)).toBeNull();
+      expect(findInvariantViolation(text)).toBeNull();
     }),
     { seed: 6, numRuns: 500 },
   );

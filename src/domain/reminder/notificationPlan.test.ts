@@ -1,14 +1,8 @@
+import { createReminder } from '../../../test/support/createRecords';
 import { toZonedDateTime } from '../date';
 import { planNotifications } from './notificationPlan';
 
-const DAILY_REMINDER = {
-  id: 'daily',
-  time: '21:00',
-  message: '',
-  enabled: true,
-  notificationId: null,
-  cycleWindow: null,
-};
+const DAILY_REMINDER = createReminder({ id: 'daily', message: '' });
 
 function createCycleReminder(daysBeforePeriod, durationDays, id = 'cycle') {
   return {
@@ -40,40 +34,40 @@ describe('a daily reminder', () => {
   const getId = (now, overrides?, reminder = DAILY_REMINDER) =>
     createPlan([reminder], now, overrides)[0].id;
 
-  it('uses the default message when its own is empty', () => {
+  test('uses the default message when its own is empty', () => {
     const [{ message }] = createPlan([DAILY_REMINDER], '2027-03-21T12:00Z');
     expect(message).toBe('Default');
   });
 
-  it('is not planned while disabled', () => {
+  test('is not planned while disabled', () => {
     const reminder = { ...DAILY_REMINDER, enabled: false };
     expect(createPlan([reminder], '2027-03-21T12:00Z')).toEqual([]);
   });
 
-  it('keeps its id from day to day', () => {
+  test('keeps its id from day to day', () => {
     expect(getId('2027-03-21T12:00Z')).toBe(getId('2027-03-22T22:00Z'));
   });
 
-  it('changes its id at the last delivery before a DST change', () => {
+  test('changes its id at the last delivery before a DST change', () => {
     expect(getId('2027-03-27T21:00+01:00')).not.toBe(
       getId('2027-03-27T20:59+01:00'),
     );
   });
 
-  it('changes its id after travel', () => {
+  test('changes its id after travel', () => {
     expect(getId('2027-03-21T12:00Z', { timeZone: 'Asia/Tokyo' })).not.toBe(
       getId('2027-03-21T12:00Z'),
     );
   });
 
-  it('changes its id with its message', () => {
+  test('changes its id with its message', () => {
     const edited = { ...DAILY_REMINDER, message: 'Stretch' };
     expect(getId('2027-03-21T12:00Z', {}, edited)).not.toBe(
       getId('2027-03-21T12:00Z'),
     );
   });
 
-  it.each([
+  test.each([
     ['20:59', false],
     ['21:00', true],
     ['21:59', true],
@@ -88,7 +82,7 @@ describe('a daily reminder', () => {
 });
 
 describe('a cycle reminder', () => {
-  it('keeps its wall-clock time across a DST change', () => {
+  test('keeps its wall-clock time across a DST change', () => {
     const plan = createPlan([createCycleReminder(3, 2)], '2027-03-21T12:00Z');
     expect(listLocalTimes(plan)).toEqual([
       '2027-03-27 21:00',
@@ -96,17 +90,17 @@ describe('a cycle reminder', () => {
     ]);
   });
 
-  it('omits the days that have passed', () => {
+  test('omits the days that have passed', () => {
     const plan = createPlan([createCycleReminder(3, 3)], '2027-03-29T12:00Z');
     expect(listLocalTimes(plan)).toEqual(['2027-03-29 21:00']);
   });
 
-  it('continues past the predicted start for the rest of its duration', () => {
+  test('continues past the predicted start for the rest of its duration', () => {
     const plan = createPlan([createCycleReminder(1, 3)], '2027-03-31T12:00Z');
     expect(listLocalTimes(plan)).toEqual(['2027-03-31 21:00']);
   });
 
-  it('is silent without a prediction', () => {
+  test('is silent without a prediction', () => {
     expect(
       createPlan([createCycleReminder(3, 2)], '2027-03-21T12:00Z', {
         predictedStart: null,
@@ -124,11 +118,11 @@ describe('with 19 long cycle reminders and a daily one', () => {
     '2027-03-01T12:00Z',
   );
 
-  it('stays under the iOS limit of 64', () => {
+  test('stays under the iOS limit of 64', () => {
     expect(plan).toHaveLength(60);
   });
 
-  it('keeps the next notification of every reminder', () => {
+  test('keeps the next notification of every reminder', () => {
     expect(new Set(plan.map(({ reminderId }) => reminderId)).size).toBe(20);
   });
 });

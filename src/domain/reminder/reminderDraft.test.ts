@@ -1,12 +1,11 @@
+import { createReminder } from '../../../test/support/createRecords';
 import { DEFAULT_REMINDER_DRAFT, validateReminder } from './reminderDraft';
 
-const FULL_LIST = Array.from({ length: 20 }, (_, index) => ({
-  ...DEFAULT_REMINDER_DRAFT,
-  id: String(index),
-  notificationId: null,
-}));
+const MAX_COUNT_REMINDERS = Array.from({ length: 20 }, (_, index) =>
+  createReminder({ id: String(index) }),
+);
 
-it.each([
+test.each([
   [{ time: '24:00' }, 'invalidTime'],
   [{ message: '🌙'.repeat(80) }, null],
   [{ message: 'a'.repeat(81) }, 'messageTooLong'],
@@ -24,12 +23,14 @@ it.each([
   expect(validateReminder(draft, [])).toBe(expected);
 });
 
-it('rejects a 21st reminder', () => {
-  expect(validateReminder(DEFAULT_REMINDER_DRAFT, FULL_LIST)).toBe(
+test('rejects a 21st reminder', () => {
+  expect(validateReminder(DEFAULT_REMINDER_DRAFT, MAX_COUNT_REMINDERS)).toBe(
     'tooManyReminders',
   );
 });
 
-it('accepts an edit when the list is full', () => {
-  expect(validateReminder(FULL_LIST[0], FULL_LIST)).toBeNull();
+test('accepts an edit when the list is full', () => {
+  expect(
+    validateReminder(MAX_COUNT_REMINDERS[0], MAX_COUNT_REMINDERS),
+  ).toBeNull();
 });

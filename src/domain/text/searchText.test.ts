@@ -3,7 +3,7 @@ import { toSearchText } from './searchText';
 const isMatch = (note, input) =>
   toSearchText(note).includes(toSearchText(input));
 
-it.each([
+test.each([
   ['English case', 'A long WALK', 'walk'],
   ['French accents', 'Très énervée', 'enervee'],
   ['accents in the input only', 'Tres enervee', 'ÉNERVÉE'],
@@ -26,7 +26,7 @@ it.each([
   expect(isMatch(note, input)).toBe(true);
 });
 
-it.each([
+test.each([
   ['Japanese', '今日は頭痛がひどい', '頭痛'],
   ['Korean', '오늘은 두통이 심하다', '두통'],
   ['Chinese', '今天頭很痛', '很痛'],
@@ -36,7 +36,7 @@ it.each([
   expect(isMatch(note, input)).toBe(true);
 });
 
-it.each([
+test.each([
   ['Thai tone marks', 'ข้าว', 'ข่าว'],
   ['Thai vowel marks', 'ดี', 'ดู'],
   ['dakuten', 'かぎ', 'かき'],

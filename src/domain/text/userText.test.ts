@@ -1,25 +1,25 @@
 import { countCodePoints, isWithinLength, sanitizeText } from './userText';
 
-it('counts a character outside the basic plane once', () => {
+test('counts a character outside the basic plane once', () => {
   expect(countCodePoints('𠮷a')).toBe(2);
 });
 
-it('removes every NUL', () => {
+test('removes every NUL', () => {
   expect(sanitizeText('a\0b\0c')).toBe('abc');
 });
 
-it('trims the ends and keeps inner line breaks', () => {
+test('trims the ends and keeps inner line breaks', () => {
   expect(sanitizeText(' \none\ntwo ')).toBe('one\ntwo');
 });
 
-it('accepts text at the limit', () => {
+test('accepts text at the limit', () => {
   expect(isWithinLength('𠮷'.repeat(500), 500)).toBe(true);
 });
 
-it('rejects text one code point over the limit', () => {
+test('rejects text one code point over the limit', () => {
   expect(isWithinLength('a'.repeat(501), 500)).toBe(false);
 });
 
-it('does not count characters that sanitizing removes', () => {
+test('does not count characters that sanitizing removes', () => {
   expect(isWithinLength(' ab\0 ', 2)).toBe(true);
 });

@@ -38,7 +38,7 @@ beforeEach(() => jest.clearAllMocks());
 describeEachPlatform(platform => {
   const getOptions = platform === 'ios' ? getControlProps : getDialogOptions;
 
-  it('shows the date in the time zone of the device', () => {
+  test('shows the date in the time zone of the device', () => {
     renderPicker();
     expect(getOptions()).toMatchObject({
       timeZoneName: 'Asia/Tokyo',
@@ -46,7 +46,7 @@ describeEachPlatform(platform => {
     });
   });
 
-  it('includes the whole first and last day in the limits', () => {
+  test('includes the whole first and last day in the limits', () => {
     renderPicker({ minimumDate: '2027-03-01', maximumDate: '2027-03-21' });
     expect(getOptions()).toMatchObject({
       minimumDate: new Date('2027-03-01T00:00+09:00'),
@@ -54,13 +54,13 @@ describeEachPlatform(platform => {
     });
   });
 
-  it('reports the local date, not the UTC date', () => {
+  test('reports the local date, not the UTC date', () => {
     const { onChange } = renderPicker();
     getOptions().onValueChange({}, new Date('2027-03-05T00:30+09:00'));
     expect(onChange).toHaveBeenCalledWith('2027-03-05');
   });
 
-  it('reports the local time in time mode', () => {
+  test('reports the local time in time mode', () => {
     const { onChange } = renderPicker({ mode: 'time', value: '21:00' });
     const { value, onValueChange } = getOptions();
     onValueChange({}, new Date(value.getTime() + 30 * 60_000));
@@ -69,7 +69,7 @@ describeEachPlatform(platform => {
 });
 
 describePlatform('ios', () => {
-  it('follows the language and color scheme of the app', () => {
+  test('follows the language and color scheme of the app', () => {
     renderPicker();
     expect(getControlProps()).toMatchObject({
       locale: 'de-DE',
@@ -77,7 +77,7 @@ describePlatform('ios', () => {
     });
   });
 
-  it('stays open after a change', () => {
+  test('stays open after a change', () => {
     const { onClose } = renderPicker();
     getControlProps().onValueChange({}, new Date('2027-03-05T12:00+09:00'));
     expect(onClose).not.toHaveBeenCalled();
@@ -85,26 +85,26 @@ describePlatform('ios', () => {
 });
 
 describePlatform('android', () => {
-  it('closes after a value is chosen', () => {
+  test('closes after a value is chosen', () => {
     const { onClose } = renderPicker();
     getDialogOptions().onValueChange({}, new Date('2027-03-05T12:00+09:00'));
     expect(onClose).toHaveBeenCalledTimes(1);
   });
 
-  it('closes without a change when the dialog is dismissed', () => {
+  test('closes without a change when the dialog is dismissed', () => {
     const { onChange, onClose } = renderPicker();
     getDialogOptions().onDismiss();
     expect(onClose).toHaveBeenCalledTimes(1);
     expect(onChange).not.toHaveBeenCalled();
   });
 
-  it('does not reopen the dialog when a callback changes', () => {
+  test('does not reopen the dialog when a callback changes', () => {
     const props = renderPicker();
     screen.rerender(<DateTimePicker {...props} onChange={jest.fn()} />);
     expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
   });
 
-  it('dismisses the dialog on unmount', () => {
+  test('dismisses the dialog on unmount', () => {
     renderPicker();
     screen.unmount();
     expect(DateTimePickerAndroid.dismiss).toHaveBeenCalledWith('date');

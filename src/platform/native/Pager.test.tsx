@@ -43,36 +43,36 @@ function swipeToPage(position) {
 describeEachPlatform(() => {
   beforeEach(() => mockSetPage.mockClear());
 
-  it('starts on pageIndex', () => {
+  test('starts on pageIndex', () => {
     renderPager(2);
     expect(screen.root.props.initialPage).toBe(2);
   });
 
-  it('ignores the report of the initial page', () => {
+  test('ignores the report of the initial page', () => {
     const { onPageChange } = renderPager(2);
     emitPageSelected(2);
     expect(onPageChange).not.toHaveBeenCalled();
   });
 
-  it('reports a swipe', () => {
+  test('reports a swipe', () => {
     const { onPageChange } = renderPager(2);
     swipeToPage(1);
     expect(onPageChange.mock.calls).toEqual([[1]]);
   });
 
-  it('sends no command for the page that a swipe reached', () => {
+  test('sends no command for the page that a swipe reached', () => {
     const { setPageIndex } = renderPager(2);
     swipeToPage(1);
     setPageIndex(1);
     expect(mockSetPage).not.toHaveBeenCalled();
   });
 
-  it('moves to a new pageIndex', () => {
+  test('moves to a new pageIndex', () => {
     renderPager(2).setPageIndex(0);
     expect(mockSetPage.mock.calls).toEqual([[0]]);
   });
 
-  it('ignores the late report of an earlier command', () => {
+  test('ignores the late report of an earlier command', () => {
     const { onPageChange, setPageIndex } = renderPager(0);
     setPageIndex(1);
     setPageIndex(2);
@@ -81,7 +81,7 @@ describeEachPlatform(() => {
     expect(onPageChange).not.toHaveBeenCalled();
   });
 
-  it('reports a swipe after a command that was never confirmed', () => {
+  test('reports a swipe after a command that was never confirmed', () => {
     const { onPageChange, setPageIndex } = renderPager(0);
     setPageIndex(1);
     swipeToPage(2);

@@ -19,7 +19,7 @@ describeEachPlatform(() => {
     updateWindow({ fontScale: 1 });
   });
 
-  it('reports a screen reader that was on at launch', async () => {
+  test('reports a screen reader that was on at launch', async () => {
     const isEnabled = Promise.resolve(true);
     AccessibilityInfo.isScreenReaderEnabled.mockReturnValueOnce(isEnabled);
     const { getState } = createAccessibility();
@@ -27,7 +27,7 @@ describeEachPlatform(() => {
     expect(getState().isScreenReaderEnabled).toBe(true);
   });
 
-  it.each([
+  test.each([
     ['screenReaderChanged', 'isScreenReaderEnabled'],
     ['reduceMotionChanged', 'isReduceMotionEnabled'],
   ])('follows %s', (eventName, key) => {
@@ -36,7 +36,7 @@ describeEachPlatform(() => {
     expect(getState()[key]).toBe(true);
   });
 
-  it('notifies subscribers of a new text size', () => {
+  test('notifies subscribers of a new text size', () => {
     const { getState, subscribe } = createAccessibility();
     const fontScales = [];
     subscribe(() => fontScales.push(getState().fontScale));
@@ -44,14 +44,14 @@ describeEachPlatform(() => {
     expect(fontScales).toEqual([2]);
   });
 
-  it('returns the same state object after an unrelated window change', () => {
+  test('returns the same state object after an unrelated window change', () => {
     const { getState } = createAccessibility();
     const initialState = getState();
     updateWindow({ width: 500 });
     expect(getState()).toBe(initialState);
   });
 
-  it('queues an announcement behind current speech', () => {
+  test('queues an announcement behind current speech', () => {
     createAccessibility().announce('Saved');
     expect(
       AccessibilityInfo.announceForAccessibilityWithOptions,

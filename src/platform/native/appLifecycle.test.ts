@@ -5,7 +5,7 @@ import { createAppLifecycle } from './appLifecycle';
 describeEachPlatform(() => {
   beforeEach(() => jest.clearAllMocks());
 
-  it.each([
+  test.each([
     ['active', 'active'],
     ['inactive', 'inactive'],
     ['background', 'background'],
@@ -16,7 +16,7 @@ describeEachPlatform(() => {
     expect(createAppLifecycle().getState()).toBe(expectedState);
   });
 
-  it('passes changes to the listener', () => {
+  test('passes changes to the listener', () => {
     const listener = jest.fn();
     createAppLifecycle().subscribe(listener);
     const [eventName, emitChange] = AppState.addEventListener.mock.calls[0];
@@ -25,7 +25,7 @@ describeEachPlatform(() => {
     expect(listener).toHaveBeenCalledWith('background');
   });
 
-  it('removes the native listener on unsubscribe', () => {
+  test('removes the native listener on unsubscribe', () => {
     createAppLifecycle().subscribe(jest.fn())();
     const subscription = AppState.addEventListener.mock.results[0].value;
     expect(subscription.remove).toHaveBeenCalledTimes(1);

@@ -47,7 +47,7 @@ describeEachPlatform(platform => {
     getGenericPassword.mockResolvedValue({ storage });
   });
 
-  it('enrolls a secret behind biometrics or the passcode, and reads it back', async () => {
+  test('enrolls a secret behind biometrics or the passcode, and reads it back', async () => {
     expect(await authenticator.enroll(PROMPT)).toBe('authenticated');
     const options = setGenericPassword.mock.lastCall[2];
     expect(options).toMatchObject({
@@ -57,12 +57,12 @@ describeEachPlatform(platform => {
     expect(getGenericPassword).toHaveBeenCalledWith(options);
   });
 
-  it('authenticates by reading the secret', async () => {
+  test('authenticates by reading the secret', async () => {
     expect(await authenticator.authenticate(PROMPT)).toBe('authenticated');
     expect(setGenericPassword).not.toHaveBeenCalled();
   });
 
-  it.each([
+  test.each([
     [ERROR_CODE.AUTH_CANCELED, 'cancelled'],
     [ERROR_CODE.AUTH_ERROR, 'failed'],
     [ERROR_CODE.BIOMETRIC_LOCKOUT, 'failed'],
@@ -75,21 +75,21 @@ describeEachPlatform(platform => {
     expect(resetGenericPassword).not.toHaveBeenCalled();
   });
 
-  it('fails when every read ends in an internal error', async () => {
+  test('fails when every read ends in an internal error', async () => {
     getGenericPassword.mockRejectedValue(
       createError(ERROR_CODE.INTERNAL_ERROR),
     );
     expect(await authenticator.authenticate(PROMPT)).toBe('failed');
   });
 
-  it('still prompts when the secret is missing', async () => {
+  test('still prompts when the secret is missing', async () => {
     getGenericPassword
       .mockResolvedValueOnce(false)
       .mockRejectedValueOnce(createError(ERROR_CODE.AUTH_CANCELED));
     expect(await authenticator.authenticate(PROMPT)).toBe('cancelled');
   });
 
-  it('replaces a secret that a passcode change invalidated', async () => {
+  test('replaces a secret that a passcode change invalidated', async () => {
     getGenericPassword.mockRejectedValueOnce(
       createError(ERROR_CODE.AUTH_INVALIDATED),
     );
@@ -99,7 +99,7 @@ describeEachPlatform(platform => {
 });
 
 describePlatform('ios', () => {
-  it('is unavailable after the passcode is removed', async () => {
+  test('is unavailable after the passcode is removed', async () => {
     getGenericPassword.mockResolvedValue(false);
     setGenericPassword.mockRejectedValue(
       createError(ERROR_CODE.PASSCODE_NOT_SET),
@@ -109,7 +109,7 @@ describePlatform('ios', () => {
 });
 
 describePlatform('android', () => {
-  it.each([
+  test.each([
     [29, 'biometricsRequired'],
     [30, 'unavailable'],
   ])(
@@ -121,13 +121,13 @@ describePlatform('android', () => {
     },
   );
 
-  it('does not accept a read from unprotected storage', async () => {
+  test('does not accept a read from unprotected storage', async () => {
     getGenericPassword.mockResolvedValueOnce(UNPROTECTED_RESULT);
     setGenericPassword.mockRejectedValue(createError(ERROR_CODE.AUTH_CANCELED));
     expect(await authenticator.authenticate(PROMPT)).toBe('cancelled');
   });
 
-  it('is unavailable after the screen lock is removed', async () => {
+  test('is unavailable after the screen lock is removed', async () => {
     jest.spyOn(Platform, 'Version', 'get').mockReturnValue(30);
     getGenericPassword.mockRejectedValue(
       createError(ERROR_CODE.AUTH_INVALIDATED),
@@ -143,7 +143,7 @@ describePlatform('android', () => {
       NativeKeyguardAndroid.isDeviceSecure.mockReturnValue(true);
     });
 
-    it.each([ERROR_CODE.INTERNAL_ERROR, ERROR_CODE.STORAGE_ACCESS_ERROR])(
+    test.each([ERROR_CODE.INTERNAL_ERROR, ERROR_CODE.STORAGE_ACCESS_ERROR])(
       'fails after %s while the device has a screen lock',
       async code => {
         getGenericPassword.mockRejectedValue(createError(code));
@@ -151,12 +151,12 @@ describePlatform('android', () => {
       },
     );
 
-    it('fails without a secret while the device has a screen lock', async () => {
+    test('fails without a secret while the device has a screen lock', async () => {
       getGenericPassword.mockResolvedValue(false);
       expect(await authenticator.authenticate(PROMPT)).toBe('failed');
     });
 
-    it('is unavailable after the screen lock is removed', async () => {
+    test('is unavailable after the screen lock is removed', async () => {
       NativeKeyguardAndroid.isDeviceSecure.mockReturnValue(false);
       getGenericPassword.mockRejectedValue(
         createError(ERROR_CODE.INTERNAL_ERROR),
@@ -164,7 +164,7 @@ describePlatform('android', () => {
       expect(await authenticator.authenticate(PROMPT)).toBe('unavailable');
     });
 
-    it('is unavailable after the last fingerprint is removed', async () => {
+    test('is unavailable after the last fingerprint is removed', async () => {
       getGenericPassword.mockRejectedValue(
         createError(ERROR_CODE.BIOMETRIC_NOT_ENROLLED),
       );

@@ -8,7 +8,7 @@ jest.mock('react-native-localize', () => ({ getTimeZone: jest.fn() }));
 afterEach(() => jest.useRealTimers());
 
 describeEachPlatform(() => {
-  it('follows a change of the system time zone without a restart', () => {
+  test('follows a change of the system time zone without a restart', () => {
     jest.useFakeTimers({ now: Date.parse('2027-03-21T20:00:00Z') });
     const clock = createClock();
     getTimeZone.mockReturnValue('Europe/Berlin');

@@ -11,7 +11,7 @@ jest.mock('react-native-localize', () => ({
 describeEachPlatform(() => {
   beforeEach(() => uses24HourClock.mockReturnValue(false));
 
-  it('reports the languages in order of preference, with the region', () => {
+  test('reports the languages in order of preference, with the region', () => {
     expect(createDeviceLocale().getPreferences()).toEqual({
       languageTags: ['zh-Hant-TW', 'en-TW'],
       region: 'TW',
@@ -19,7 +19,7 @@ describeEachPlatform(() => {
     });
   });
 
-  it('reads the system again at each call', () => {
+  test('reads the system again at each call', () => {
     const { getPreferences } = createDeviceLocale();
     getPreferences();
     uses24HourClock.mockReturnValue(true);

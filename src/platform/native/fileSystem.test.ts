@@ -61,33 +61,33 @@ function setUpFileSystem(initialFiles = {}) {
 }
 
 describeEachPlatform(() => {
-  it('excludes the private directory from backup', async () => {
+  test('excludes the private directory from backup', async () => {
     await setUpFileSystem().createPrivateDirectory();
     expect(RNFS.mkdir).toHaveBeenCalledWith('/documents/private', {
       NSURLIsExcludedFromBackupKey: true,
     });
   });
 
-  it('reads the text that it wrote', async () => {
+  test('reads the text that it wrote', async () => {
     const { writeTextFile, readTextFile } = setUpFileSystem();
     await writeTextFile('/cache/a', '日記');
     expect(await readTextFile('/cache/a')).toBe('日記');
   });
 
-  it('returns the size of a file', async () => {
+  test('returns the size of a file', async () => {
     const { getFileSize } = setUpFileSystem({ '/cache/a': 'four' });
     expect(await getFileSize('/cache/a')).toBe(4);
   });
 
-  it('lists no files for a missing directory', async () => {
+  test('lists no files for a missing directory', async () => {
     expect(await setUpFileSystem().listFiles('/cache/share')).toEqual([]);
   });
 
-  it('resolves when asked to remove a missing path', async () => {
+  test('resolves when asked to remove a missing path', async () => {
     await expect(setUpFileSystem().removePath('/a')).resolves.toBeUndefined();
   });
 
-  it('copies over an existing file', async () => {
+  test('copies over an existing file', async () => {
     const { copyFile, readFiles } = setUpFileSystem({
       '/a': 'new',
       '/b': 'old',
@@ -96,7 +96,7 @@ describeEachPlatform(() => {
     expect(readFiles()).toEqual({ '/a': 'new', '/b': 'new' });
   });
 
-  it('moves over an existing file', async () => {
+  test('moves over an existing file', async () => {
     const { moveFile, readFiles } = setUpFileSystem({
       '/a': 'new',
       '/b': 'old',
@@ -105,13 +105,13 @@ describeEachPlatform(() => {
     expect(readFiles()).toEqual({ '/b': 'new' });
   });
 
-  it('keeps the destination when the source is missing', async () => {
+  test('keeps the destination when the source is missing', async () => {
     const { moveFile, readFiles } = setUpFileSystem({ '/b': 'old' });
     await expect(moveFile('/a', '/b')).rejects.toThrow('ENOENT');
     expect(readFiles()).toEqual({ '/b': 'old' });
   });
 
-  it('keeps the private directory when it clears the caches', async () => {
+  test('keeps the private directory when it clears the caches', async () => {
     const { clearCaches, readFiles } = setUpFileSystem({
       '/cache/share/card.png': '',
       '/documents/private/diary': 'rows',
@@ -122,14 +122,14 @@ describeEachPlatform(() => {
 });
 
 describePlatform('ios', () => {
-  it('skips the cache entries that belong to the system', async () => {
+  test('skips the cache entries that belong to the system', async () => {
     const systemFiles = { '/cache/Snapshots': '', '/tmp/com.apple.dyld': '' };
     const { clearCaches, readFiles } = setUpFileSystem(systemFiles);
     await clearCaches();
     expect(readFiles()).toEqual(systemFiles);
   });
 
-  it('clears the temporary directory', async () => {
+  test('clears the temporary directory', async () => {
     const { clearCaches, readFiles } = setUpFileSystem({ '/tmp/a.pdf': '' });
     await clearCaches();
     expect(readFiles()).toEqual({});
@@ -137,7 +137,7 @@ describePlatform('ios', () => {
 });
 
 describePlatform('android', () => {
-  it('clears the external directories of the app', async () => {
+  test('clears the external directories of the app', async () => {
     const { clearCaches, readFiles } = setUpFileSystem({
       '/external/cache/card.png': '',
       '/external/files/Pictures/crop.jpg': '',
@@ -146,7 +146,7 @@ describePlatform('android', () => {
     expect(readFiles()).toEqual({});
   });
 
-  it('clears the internal cache while external storage is unmounted', async () => {
+  test('clears the internal cache while external storage is unmounted', async () => {
     const { clearCaches, readFiles } = setUpFileSystem({ '/cache/a': '' });
     RNFS.ExternalCachesDirectoryPath = null;
     RNFS.ExternalDirectoryPath = null;

@@ -9,12 +9,12 @@ jest.mock('react-native-pulsar', () => ({
 describeEachPlatform(() => {
   beforeEach(() => jest.resetAllMocks());
 
-  it('plays one light impact', () => {
+  test('plays one light impact', () => {
     createHaptics().playCue();
     expect(Presets.System.impactLight).toHaveBeenCalledTimes(1);
   });
 
-  it('does not throw when the haptic engine fails', () => {
+  test('does not throw when the haptic engine fails', () => {
     Presets.System.impactLight.mockImplementation(() => {
       throw new Error('engine stopped');
     });

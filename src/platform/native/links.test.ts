@@ -6,25 +6,25 @@ import { createLinks } from './links';
 describeEachPlatform(platform => {
   beforeEach(() => jest.clearAllMocks());
 
-  it('names the app store of the platform', () => {
+  test('names the app store of the platform', () => {
     expect(createLinks().appStore).toBe(
       { ios: 'apple', android: 'google' }[platform],
     );
   });
 
-  it('rejects when no app handles the URL', async () => {
+  test('rejects when no app handles the URL', async () => {
     Linking.openURL.mockRejectedValueOnce(new Error('No Activity found'));
     await expect(createLinks().openUrl('tel:988')).rejects.toThrow(
       'No Activity found',
     );
   });
 
-  it('opens the system settings of the app', async () => {
+  test('opens the system settings of the app', async () => {
     await createLinks().openSystemSettings();
     expect(Linking.openSettings).toHaveBeenCalledTimes(1);
   });
 
-  it('passes the URL of a deep link to the listener', () => {
+  test('passes the URL of a deep link to the listener', () => {
     const listener = jest.fn();
     createLinks().subscribe(listener);
     const [, emitUrl] = Linking.addEventListener.mock.calls[0];

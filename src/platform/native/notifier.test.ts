@@ -66,7 +66,7 @@ beforeEach(() => {
 afterEach(() => jest.restoreAllMocks());
 
 describeEachPlatform(() => {
-  it.each([
+  test.each([
     [AuthorizationStatus.AUTHORIZED, 'granted'],
     [AuthorizationStatus.PROVISIONAL, 'granted'],
     [AuthorizationStatus.DENIED, 'denied'],
@@ -76,7 +76,7 @@ describeEachPlatform(() => {
     expect(await notifier.getPermissionStatus()).toBe(expected);
   });
 
-  it('repeats a reminder daily from its next occurrence', async () => {
+  test('repeats a reminder daily from its next occurrence', async () => {
     expect(await notifier.scheduleReminder('a', '21:00', 'Hello')).toBe('a');
     expect(getLastScheduled().trigger).toMatchObject({
       timestamp: Date.parse('2027-03-27T21:00+01:00'),
@@ -84,24 +84,24 @@ describeEachPlatform(() => {
     });
   });
 
-  it('starts tomorrow, at the offset after a DST change, when the time has passed', async () => {
+  test('starts tomorrow, at the offset after a DST change, when the time has passed', async () => {
     await notifier.scheduleReminder('a', '09:00', 'Hello');
     expect(getLastScheduled().trigger.timestamp).toBe(
       Date.parse('2027-03-28T09:00+02:00'),
     );
   });
 
-  it('does not repeat a one-shot notification', async () => {
+  test('does not repeat a one-shot notification', async () => {
     await notifier.scheduleOnce('a', clock.getInstant() + 1000, 'Hello');
     expect(getLastScheduled().trigger.repeatFrequency).toBeUndefined();
   });
 
-  it('cancels only the trigger, so a displayed notification stays', async () => {
+  test('cancels only the trigger, so a displayed notification stays', async () => {
     await notifier.cancelNotification('a');
     expect(notifee.cancelTriggerNotification).toHaveBeenCalledWith('a');
   });
 
-  it('reports foreground deliveries and presses, and no other event', () => {
+  test('reports foreground deliveries and presses, and no other event', () => {
     const listener = jest.fn();
     const unsubscribe = notifier.subscribe(listener);
     const [emitEvent] = notifee.onForegroundEvent.mock.lastCall;
@@ -112,7 +112,7 @@ describeEachPlatform(() => {
     expect(listener.mock.calls).toEqual([['delivered'], ['pressed']]);
   });
 
-  it('forwards a background press until the listener unsubscribes', async () => {
+  test('forwards a background press until the listener unsubscribes', async () => {
     registerBackgroundDeliveryHandler(async () => {});
     const [emitEvent] = notifee.onBackgroundEvent.mock.lastCall;
     const listener = jest.fn();
@@ -123,7 +123,7 @@ describeEachPlatform(() => {
     expect(listener.mock.calls).toEqual([['pressed']]);
   });
 
-  it('runs the background handler for a delivery only', async () => {
+  test('runs the background handler for a delivery only', async () => {
     const handleDelivery = jest.fn();
     registerBackgroundDeliveryHandler(handleDelivery);
     const [emitEvent] = notifee.onBackgroundEvent.mock.lastCall;
@@ -134,19 +134,19 @@ describeEachPlatform(() => {
 });
 
 describePlatform('ios', () => {
-  it('passes the message unchanged', async () => {
+  test('passes the message unchanged', async () => {
     await notifier.scheduleReminder('a', '21:00', 'Tea & <b>rest');
     expect(getLastScheduled().notification.body).toBe('Tea & <b>rest');
   });
 });
 
 describePlatform('android', () => {
-  it('escapes markup in the message', async () => {
+  test('escapes markup in the message', async () => {
     await notifier.scheduleReminder('a', '21:00', 'Tea & <b>rest');
     expect(getLastScheduled().notification.body).toBe('Tea &amp; &lt;b>rest');
   });
 
-  it('posts to the created channel with the small icon and a press action', async () => {
+  test('posts to the created channel with the small icon and a press action', async () => {
     await notifier.setChannelName('Reminders');
     await notifier.scheduleReminder('a', '21:00', 'Hello');
     expect(getLastScheduled().notification.android).toMatchObject({
@@ -156,7 +156,7 @@ describePlatform('android', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['ENABLED', AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE],
     ['DISABLED', AlarmType.SET_AND_ALLOW_WHILE_IDLE],
   ])('selects the alarm type for exact alarms %s', async (name, expected) => {
@@ -165,13 +165,13 @@ describePlatform('android', () => {
     expect(getLastScheduled().trigger.alarmManager.type).toBe(expected);
   });
 
-  it('counts a blocked channel as denied', async () => {
+  test('counts a blocked channel as denied', async () => {
     notifee.isChannelBlocked = async () => true;
     expect(await notifier.getPermissionStatus()).toBe('denied');
     expect(await notifier.requestPermission()).toBe('denied');
   });
 
-  it.each([
+  test.each([
     [33, 'notDetermined'],
     [32, 'denied'],
   ])(

@@ -15,28 +15,28 @@ describeEachPlatform(() => {
   });
   afterEach(() => jest.useRealTimers());
 
-  it('returns the path of the file', async () => {
+  test('returns the path of the file', async () => {
     expect(await renderReport()).toBe('/tmp/report.pdf');
   });
 
-  it('renders on white paper of the given size', async () => {
+  test('renders on white paper of the given size', async () => {
     await renderReport();
     expect(generatePDF).toHaveBeenCalledWith(
       expect.objectContaining({ ...A4, bgColor: '#FFFFFF' }),
     );
   });
 
-  it('names no directory, so that the file is temporary', async () => {
+  test('names no directory, so that the file is temporary', async () => {
     await renderReport();
     expect(generatePDF.mock.calls[0][0]).not.toHaveProperty('directory');
   });
 
-  it('rejects when the library fails', async () => {
+  test('rejects when the library fails', async () => {
     generatePDF.mockRejectedValue(new Error('PDF_WRITE_FAILED'));
     await expect(renderReport()).rejects.toThrow('PDF_WRITE_FAILED');
   });
 
-  it('rejects when the library does not settle before the timeout', async () => {
+  test('rejects when the library does not settle before the timeout', async () => {
     generatePDF.mockReturnValue(new Promise(() => {}));
     const rendering = renderReport();
     jest.advanceTimersByTime(PDF_TIMEOUT_MILLISECONDS);
@@ -44,7 +44,7 @@ describeEachPlatform(() => {
   });
 });
 
-it('uses a patched library that does not log the HTML on Android', () => {
+test('uses a patched library that does not log the HTML on Android', () => {
   const source = readFileSync(
     'node_modules/react-native-html-to-pdf/android/src/main/java/com/htmltopdf/HtmlToPdfModule.kt',
     'utf8',
@@ -52,7 +52,7 @@ it('uses a patched library that does not log the HTML on Android', () => {
   expect(source).not.toMatch(/Log\.\w\(.*\$(options|htmlString)/);
 });
 
-it('uses a patched library that converts on the main queue on iOS', () => {
+test('uses a patched library that converts on the main queue on iOS', () => {
   const source = readFileSync(
     'node_modules/react-native-html-to-pdf/ios/HtmlToPdf.mm',
     'utf8',

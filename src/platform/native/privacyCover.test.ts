@@ -11,14 +11,14 @@ jest.mock('react-native/Libraries/Settings/Settings', () => ({
   default: { set: jest.fn() },
 }));
 
-it.each([true, false])('passes %s to the Android module', isEnabled => {
+test.each([true, false])('passes %s to the Android module', isEnabled => {
   createAndroidPrivacyCover().setEnabled(isEnabled);
   expect(NativePrivacyCoverAndroid.setEnabled).toHaveBeenLastCalledWith(
     isEnabled,
   );
 });
 
-it.each([true, false])('stores %s in UserDefaults on iOS', isEnabled => {
+test.each([true, false])('stores %s in UserDefaults on iOS', isEnabled => {
   createIosPrivacyCover().setEnabled(isEnabled);
   expect(Settings.set).toHaveBeenLastCalledWith({
     privacyCoverEnabled: isEnabled,

@@ -19,7 +19,7 @@ describeEachPlatform(() => {
     });
   });
 
-  it('opens the file in the directory that is excluded from backup', () => {
+  test('opens the file in the directory that is excluded from backup', () => {
     openConnection();
     const [{ name, location }] = open.mock.calls[0];
     expect(`/documents/${location}/${name}`).toBe(
@@ -27,13 +27,13 @@ describeEachPlatform(() => {
     );
   });
 
-  it('returns the rows as an array', () => {
+  test('returns the rows as an array', () => {
     expect(openConnection().execute('SELECT 2 AS level')).toEqual([
       { level: 2 },
     ]);
   });
 
-  it('binds values as parameters', () => {
+  test('binds values as parameters', () => {
     openConnection().execute('SELECT ?, ?', ["it's", null]);
     expect(nativeConnection.execute).toHaveBeenCalledWith('SELECT ?, ?', [
       "it's",
@@ -41,14 +41,14 @@ describeEachPlatform(() => {
     ]);
   });
 
-  it('throws when a statement fails', () => {
+  test('throws when a statement fails', () => {
     nativeConnection.execute.mockImplementationOnce(() => {
       throw new Error('database or disk is full');
     });
     expect(() => openConnection().execute('COMMIT')).toThrow('disk is full');
   });
 
-  it('closes the native connection', () => {
+  test('closes the native connection', () => {
     openConnection().close();
     expect(nativeConnection.close).toHaveBeenCalledTimes(1);
   });

@@ -50,19 +50,19 @@ describe('on Android', () => {
     return renderWidget({ width: 160 }).light.props.timeline.openAppLabel;
   }
 
-  it('stores the timeline in the private directory', async () => {
+  test('stores the timeline in the private directory', async () => {
     await createAndroidWidgetHost().publishTimeline('{}');
     expect(files.get(TIMELINE_PATH)).toBe('{}');
   });
 
-  it('redraws the widget with the new timeline', async () => {
+  test('redraws the widget with the new timeline', async () => {
     await createAndroidWidgetHost().publishTimeline(
       await createTimelineJson('Stored label'),
     );
     expect(getDrawnLabel()).toBe('Stored label');
   });
 
-  it('removes the file and redraws when it clears', async () => {
+  test('removes the file and redraws when it clears', async () => {
     files.set(TIMELINE_PATH, await createTimelineJson('Stored label'));
     await createAndroidWidgetHost().clearTimeline();
     expect(files.size).toBe(0);
@@ -79,7 +79,7 @@ describe('on iOS', () => {
     SharedGroupPreferences.setItem = jest.fn(async () => {});
   });
 
-  it('stores the timeline in the App Group', async () => {
+  test('stores the timeline in the App Group', async () => {
     await createIosWidgetHost().publishTimeline('{}');
     expect(SharedGroupPreferences.setItem).toHaveBeenCalledWith(
       'widgetTimeline',
@@ -88,7 +88,7 @@ describe('on iOS', () => {
     );
   });
 
-  it("excludes the App Group's preferences from backup", async () => {
+  test("excludes the App Group's preferences from backup", async () => {
     await createIosWidgetHost().publishTimeline('{}');
     expect(RNFS.mkdir).toHaveBeenCalledWith(
       '/groups/group.app.ebbnote/Library/Preferences',
@@ -96,7 +96,7 @@ describe('on iOS', () => {
     );
   });
 
-  it('stores nothing if the exclusion fails', async () => {
+  test('stores nothing if the exclusion fails', async () => {
     RNFS.mkdir.mockRejectedValue(new Error('EACCES'));
     await expect(createIosWidgetHost().publishTimeline('{}')).rejects.toThrow(
       'EACCES',
@@ -104,7 +104,7 @@ describe('on iOS', () => {
     expect(SharedGroupPreferences.setItem).not.toHaveBeenCalled();
   });
 
-  it('clears by storing an empty string', async () => {
+  test('clears by storing an empty string', async () => {
     await createIosWidgetHost().clearTimeline();
     expect(SharedGroupPreferences.setItem).toHaveBeenCalledWith(
       'widgetTimeline',
@@ -113,7 +113,7 @@ describe('on iOS', () => {
     );
   });
 
-  it("turns the library's numeric rejection into an error", async () => {
+  test("turns the library's numeric rejection into an error", async () => {
     SharedGroupPreferences.setItem.mockRejectedValue(0);
     await expect(createIosWidgetHost().clearTimeline()).rejects.toThrow(
       'code 0',

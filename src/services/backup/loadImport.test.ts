@@ -15,39 +15,41 @@ async function pickDocument(documentToPick) {
   return {
     adapters,
     picked,
-    read: () => readPickedDocument(adapters.fileSystem, picked),
+    readText: () => readPickedDocument(adapters.fileSystem, picked),
   };
 }
 
 test('a file over 50 MB is refused before it is copied', async () => {
-  const { picked, read } = await pickDocument({ byteCount: 50 * MEGABYTE + 1 });
+  const { picked, readText } = await pickDocument({
+    byteCount: 50 * MEGABYTE + 1,
+  });
   jest.spyOn(picked, 'createLocalCopy');
-  await expect(read()).rejects.toMatchObject({ code: 'fileTooLarge' });
+  await expect(readText()).rejects.toMatchObject({ code: 'fileTooLarge' });
   expect(picked.createLocalCopy).not.toHaveBeenCalled();
 });
 
 test('an oversized file with no reported size is refused', async () => {
-  const { read } = await pickDocument({
+  const { readText } = await pickDocument({
     byteCount: null,
     content: new Uint8Array(51 * MEGABYTE),
   });
-  await expect(read()).rejects.toMatchObject({ code: 'fileTooLarge' });
+  await expect(readText()).rejects.toMatchObject({ code: 'fileTooLarge' });
 });
 
 test('a failure to clear the caches does not fail the read', async () => {
-  const { adapters, read } = await pickDocument({});
+  const { adapters, readText } = await pickDocument({});
   jest
     .spyOn(adapters.fileSystem, 'clearCaches')
     .mockRejectedValue(new Error('EPERM'));
-  expect(await read()).toBe('text');
+  expect(await readText()).toBe('text');
 });
 
 test('a backup may exceed 50 MB', async () => {
-  const { read } = await pickDocument({
+  const { readText } = await pickDocument({
     name: 'ebbnote-backup-2027-03-21 (1).json',
     byteCount: 200 * MEGABYTE,
   });
-  expect(await read()).toBe('text');
+  expect(await readText()).toBe('text');
 });
 
 test.each([
@@ -56,7 +58,7 @@ test.each([
   ['diaryCsv', { name: 'ebbnote-diary-2027-03-21.csv' }],
 ])('the name and size reveal the reason %s', async (reason, documentToPick) => {
   await expect(
-    (await pickDocument(documentToPick)).read(),
+    (await pickDocument(documentToPick)).readText(),
   ).rejects.toMatchObject({ problem: { reason } });
 });
 
@@ -64,8 +66,8 @@ test.each([
   ['succeeds', 'text'],
   ['fails', Uint8Array.of(0xff)],
 ])('no copy remains after a read that %s', async (_, content) => {
-  const { adapters, read } = await pickDocument({ content });
-  await Promise.allSettled([read()]);
+  const { adapters, readText } = await pickDocument({ content });
+  await Promise.allSettled([readText()]);
   expect(adapters.disk.listFilePaths()).toEqual([]);
 });
 

@@ -4,6 +4,7 @@ import {
   createSymptomEntry,
 } from '../../../test/support/createEntries';
 import { createPeriods } from '../../../test/support/createPeriods';
+import { createTreatment } from '../../../test/support/createRecords';
 import { createTestDatabase } from '../../../test/support/createTestDatabase';
 import { getFirstEntryDate } from '../../database/diaryTables';
 import { DEFAULT_CYCLE_OPTIONS } from '../../domain/cycle';
@@ -151,13 +152,11 @@ describe('grid', () => {
     const { details } = await createDocument({
       ...PATTERN_DIARY,
       treatments: [
-        {
-          id: 'a',
+        createTreatment({
           name: 'Calcium',
-          dose: '',
           startDate: '2027-01-28',
           endDate: '2027-01-30',
-        },
+        }),
       ],
     });
     expect(listMarkedDays(details[0], 'Calcium')).toEqual(['−1', '1', '2']);
@@ -224,21 +223,28 @@ describe('HTML', () => {
       'a treatment',
       {
         ...PATTERN_DIARY,
-        treatments: [
-          {
-            id: 'a',
-            name: MARKUP,
-            dose: MARKUP,
-            startDate: '2027-01-01',
-            endDate: null,
-          },
-        ],
+        treatments: [createTreatment({ name: MARKUP, dose: MARKUP })],
       },
     ],
   ])('keeps markup in %s as text', async (_, diary) => {
     const html = await createHtml(diary, { includesNotes: true });
     expect(html).toContain('&#60;script&#62;alert(&#34;x&#34;)');
     expect(html).not.toContain('<script');
+  });
+
+  test.each([
+    ['emoji', 'Tired 😴 in 🇯🇵 👍🏽'],
+    ['ZWJ sequences', '👩‍👩‍👧‍👦 at home'],
+    ['combining marks', 'Cafe\u0301 เหนื่อย'],
+  ])('keeps %s in a note unchanged', async (_, text) => {
+    const dayNotes = [createDayNote({ text })];
+    expect(await createHtml({ dayNotes }, { includesNotes: true })).toContain(
+      text,
+    );
+  });
+
+  test('declares UTF-8', async () => {
+    expect(await createHtml({})).toContain('<meta charset="utf-8">');
   });
 
   test('allows no script and no request', async () => {

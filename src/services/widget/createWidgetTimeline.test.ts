@@ -2,6 +2,7 @@ import {
   createPeriod,
   createPeriods,
 } from '../../../test/support/createPeriods';
+import { createOpenPause } from '../../../test/support/createRecords';
 import { DEFAULT_SETTINGS } from '../../domain/model';
 import { findWidgetEntry, parseWidgetTimeline } from '../../domain/widget';
 import { loadLocalization } from '../../i18n/localization';
@@ -29,7 +30,7 @@ async function createTimeline({ settings: changes = {}, ...input } = {}) {
 }
 
 describe('entries', () => {
-  it('cover 60 days from the current date', async () => {
+  test('cover 60 days from the current date', async () => {
     const dates = (await createTimeline()).entries.map(entry => entry.date);
     expect([dates.length, dates[0], dates[59]]).toEqual([
       60,
@@ -38,7 +39,7 @@ describe('entries', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['2027-03-21', 'PMS', '5 days', 'until period'],
     ['2027-03-25', 'PMS', '1 day', 'until period'],
     ['2027-03-26', 'PMS', 'Today', 'period expected'],
@@ -52,7 +53,7 @@ describe('entries', () => {
     });
   });
 
-  it('ask for periods in an empty diary', async () => {
+  test('ask for periods in an empty diary', async () => {
     const { entries } = await createTimeline({ periods: [] });
     expect(entries[0]).toMatchObject({
       headline: 'Needs 3 periods',
@@ -60,7 +61,7 @@ describe('entries', () => {
     });
   });
 
-  it('count cycle days until there are enough periods to predict', async () => {
+  test('count cycle days until there are enough periods to predict', async () => {
     const { entries } = await createTimeline({
       periods: [createPeriod('2027-03-19', null)],
     });
@@ -71,14 +72,14 @@ describe('entries', () => {
     });
   });
 
-  it('say that tracking is paused', async () => {
+  test('say that tracking is paused', async () => {
     const { entries } = await createTimeline({
-      trackingPauses: [{ id: 'pause', startDate: '2027-03-10', endDate: null }],
+      trackingPauses: [createOpenPause('2027-03-10')],
     });
     expect(entries[0].headline).toBe('Tracking paused');
   });
 
-  it('hold the mood only on its own date', async () => {
+  test('hold the mood only on its own date', async () => {
     const { entries } = await createTimeline();
     expect(entries.slice(0, 2).map(entry => entry.mood.label)).toEqual([
       'Angry',
@@ -86,21 +87,21 @@ describe('entries', () => {
     ]);
   });
 
-  it("never hold the mood's note", async () => {
+  test("never hold the mood's note", async () => {
     const timeline = await createTimeline({
       todayMood: { kind: 'anger', level: 2, note: 'private words' },
     });
     expect(JSON.stringify(timeline)).not.toContain('private words');
   });
 
-  it('draw only the current phase of the bar at full opacity', async () => {
+  test('draw only the current phase of the bar at full opacity', async () => {
     const { segments } = (await createTimeline()).entries[0];
     expect(
       segments.filter(({ color }) => color.light.endsWith('ff')),
     ).toMatchObject([{ dayCount: 7 }]);
   });
 
-  it('name the mood to a screen reader only in the medium size', async () => {
+  test('name the mood to a screen reader only in the medium size', async () => {
     expect((await createTimeline()).entries[0]).toMatchObject({
       smallSummary: 'PMS, 5 days until period, Day 24 of cycle',
       mediumSummary:
@@ -109,7 +110,7 @@ describe('entries', () => {
   });
 });
 
-it.each([
+test.each([
   [null, false, 60],
   [null, true, 0],
   [true, false, 0],
@@ -125,7 +126,7 @@ it.each([
 );
 
 describe('style', () => {
-  it.each([
+  test.each([
     ['system', 'light', 'dark'],
     ['light', 'light', 'light'],
     ['dark', 'dark', 'dark'],
@@ -142,7 +143,7 @@ describe('style', () => {
     },
   );
 
-  it.each([
+  test.each([
     ['en', 'BricolageGrotesque-Bold'],
     ['th', 'NotoSansThai-Bold'],
     ['ja', null],
@@ -152,7 +153,7 @@ describe('style', () => {
   });
 });
 
-it('survives serialization', async () => {
+test('survives serialization', async () => {
   const timeline = await createTimeline();
   expect(parseWidgetTimeline(JSON.stringify(timeline))).toEqual(timeline);
 });

@@ -1,21 +1,21 @@
+import { createPeriod } from '../../../test/support/createPeriods';
+import {
+  createOpenPause,
+  createReminder,
+} from '../../../test/support/createRecords';
 import { createTestAdapters } from '../../../test/support/createTestAdapters';
+import { launchStore } from '../../../test/support/launchStore';
 import { clearDiary } from '../../database/diaryTables';
 import { toZonedDateTime } from '../../domain/date';
 import { TABLE_NAMES } from '../../domain/model';
 import { DEFAULT_REMINDER_DRAFT } from '../../domain/reminder';
-import { initializeApp } from '../../services/initializeApp';
 import {
   NOTIFIER_TIMEOUT_MILLISECONDS,
   syncNotificationsInBackground,
 } from '../../services/reminders/syncNotifications';
-import { createAppStore } from '../appStore';
 import { startReminderEffect } from './reminderEffect';
 
-const DAILY_REMINDER = {
-  ...DEFAULT_REMINDER_DRAFT,
-  id: 'daily',
-  notificationId: null,
-};
+const DAILY_REMINDER = createReminder({ id: 'daily' });
 const CYCLE_REMINDER = {
   ...DAILY_REMINDER,
   id: 'cycle',
@@ -32,13 +32,14 @@ async function startApp(reminders = [], options = {}) {
     diary: { reminders },
     ...options,
   });
-  const store = createAppStore(await initializeApp(adapters));
+  const store = await launchStore(adapters);
   jest.useFakeTimers();
   startReminderEffect(store);
   await flushPromises();
   return {
     ...adapters,
-    adapters,
+    // The background handler shares the store's process, which this object identifies.
+    adapters: store.getState().adapters,
     getState: store.getState,
     async commitWrite(write) {
       store.getState().commitWrite(TABLE_NAMES, write);
@@ -58,7 +59,7 @@ async function startApp(reminders = [], options = {}) {
 afterEach(() => jest.useRealTimers());
 
 describe('saving', () => {
-  it('schedules once and stores the notificationId', async () => {
+  test('schedules once and stores the notificationId', async () => {
     const { getState, notifier } = await startApp();
     const scheduleReminder = jest.spyOn(notifier, 'scheduleReminder');
     expect(await getState().saveReminder(DEFAULT_REMINDER_DRAFT)).toBe(true);
@@ -69,29 +70,29 @@ describe('saving', () => {
     );
   });
 
-  it('cancels and then schedules an edited reminder', async () => {
+  test('cancels and then schedules an edited reminder', async () => {
     const { getState, notifier } = await startApp([DAILY_REMINDER]);
     const [reminder] = getState().reminders;
-    const cancel = jest.spyOn(notifier, 'cancelNotification');
-    const schedule = jest.spyOn(notifier, 'scheduleReminder');
+    const cancelNotification = jest.spyOn(notifier, 'cancelNotification');
+    const scheduleReminder = jest.spyOn(notifier, 'scheduleReminder');
     await getState().saveReminder({ ...reminder, time: '08:00' });
-    expect(cancel).toHaveBeenCalledWith(reminder.notificationId);
-    expect(cancel.mock.invocationCallOrder[0]).toBeLessThan(
-      schedule.mock.invocationCallOrder[0],
+    expect(cancelNotification).toHaveBeenCalledWith(reminder.notificationId);
+    expect(cancelNotification.mock.invocationCallOrder[0]).toBeLessThan(
+      scheduleReminder.mock.invocationCallOrder[0],
     );
     expect(notifier.scheduled).toMatchObject([
       { id: getState().reminders[0].notificationId, time: '08:00' },
     ]);
   });
 
-  it('disables the reminder when scheduling throws', async () => {
+  test('disables the reminder when scheduling throws', async () => {
     const { getState, notifier } = await startApp();
     jest.spyOn(notifier, 'scheduleReminder').mockRejectedValue(new Error());
     expect(await getState().saveReminder(DEFAULT_REMINDER_DRAFT)).toBe(false);
     expect(getState().reminders).toMatchObject([{ enabled: false }]);
   });
 
-  it('disables the reminder when scheduling never settles', async () => {
+  test('disables the reminder when scheduling never settles', async () => {
     const { getState, notifier } = await startApp();
     notifier.scheduleReminder = () => new Promise(() => {});
     getState().saveReminder(DEFAULT_REMINDER_DRAFT);
@@ -99,20 +100,20 @@ describe('saving', () => {
     expect(getState().reminders).toMatchObject([{ enabled: false }]);
   });
 
-  it('does not restore a reminder deleted during the permission prompt', async () => {
+  test('does not restore a reminder deleted during the permission prompt', async () => {
     const { getState, notifier } = await startApp([], {
       notifications: 'notDetermined',
     });
-    const saving = getState().saveReminder(DAILY_REMINDER);
+    const savePromise = getState().saveReminder(DAILY_REMINDER);
     getState().deleteReminder(DAILY_REMINDER.id);
-    expect(await saving).toBe(false);
+    expect(await savePromise).toBe(false);
     expect(getState().reminders).toEqual([]);
     expect(notifier.scheduled).toEqual([]);
   });
 });
 
 describe('syncing', () => {
-  it('keeps a reminder enabled when a later sync fails', async () => {
+  test('keeps a reminder enabled when a later sync fails', async () => {
     const { getState, notifier, reopenApp } = await startApp([DAILY_REMINDER]);
     jest.spyOn(notifier, 'scheduleReminder').mockRejectedValue(new Error());
     await reopenApp();
@@ -120,14 +121,14 @@ describe('syncing', () => {
     expect(getState().hasSchedulingError).toBe(true);
   });
 
-  it('disables reminders when permission is revoked', async () => {
+  test('disables reminders when permission is revoked', async () => {
     const { getState, notifier, reopenApp } = await startApp([DAILY_REMINDER]);
     notifier.permission = 'denied';
     await reopenApp();
     expect(getState().reminders).toMatchObject([{ enabled: false }]);
   });
 
-  it('requests permission for restored reminders', async () => {
+  test('requests permission for restored reminders', async () => {
     const { notifier, commitWrite } = await startApp([], {
       notifications: 'notDetermined',
     });
@@ -135,7 +136,7 @@ describe('syncing', () => {
     expect(notifier.scheduled).toHaveLength(1);
   });
 
-  it('cancels everything when the diary is cleared', async () => {
+  test('cancels everything when the diary is cleared', async () => {
     const { notifier, commitWrite } = await startApp([
       DAILY_REMINDER,
       CYCLE_REMINDER,
@@ -144,7 +145,7 @@ describe('syncing', () => {
     expect(notifier.scheduled).toEqual([]);
   });
 
-  it('does not replace an alarm that may be running late', async () => {
+  test('does not replace an alarm that may be running late', async () => {
     const { notifier, clock, reopenApp } = await startApp([DAILY_REMINDER]);
     const scheduleReminder = jest.spyOn(notifier, 'scheduleReminder');
     clock.setNow('2027-03-21T21:10');
@@ -153,7 +154,7 @@ describe('syncing', () => {
     expect(notifier.scheduled).toHaveLength(1);
   });
 
-  it.each([
+  test.each([
     ['foreground', ({ notifier }, id) => notifier.fireNotification(id)],
     ['background', syncNotificationsInBackground],
   ])('reschedules on the last %s delivery before DST', async (_, deliver) => {
@@ -168,7 +169,7 @@ describe('syncing', () => {
 });
 
 describe('a cycle reminder', () => {
-  it('moves with the prediction', async () => {
+  test('moves with the prediction', async () => {
     const app = await startApp([CYCLE_REMINDER]);
     expect(app.listScheduledDates()).toEqual(['2027-03-23', '2027-03-24']);
     const period = app
@@ -180,33 +181,23 @@ describe('a cycle reminder', () => {
     expect(app.listScheduledDates()).toEqual(['2027-03-26', '2027-03-27']);
   });
 
-  it('stops once the period starts, and moves to the next cycle', async () => {
+  test('stops once the period starts, and moves to the next cycle', async () => {
     const app = await startApp([CYCLE_REMINDER]);
     await app.commitWrite(({ periods }) =>
-      periods.save({
-        id: 'new',
-        startDate: '2027-03-21',
-        endDate: null,
-        createdAt: 0,
-        cycleReview: null,
-      }),
+      periods.save(createPeriod('2027-03-21', null)),
     );
     expect(app.listScheduledDates()).toEqual(['2027-04-13', '2027-04-14']);
   });
 
-  it('is silent while tracking is paused', async () => {
+  test('is silent while tracking is paused', async () => {
     const app = await startApp([CYCLE_REMINDER]);
     await app.commitWrite(({ trackingPauses }) =>
-      trackingPauses.save({
-        id: 'pause',
-        startDate: '2027-03-21',
-        endDate: null,
-      }),
+      trackingPauses.save(createOpenPause('2027-03-21')),
     );
     expect(app.listScheduledDates()).toEqual([]);
   });
 
-  it('keeps its wall-clock time after travel', async () => {
+  test('keeps its wall-clock time after travel', async () => {
     const { notifier, clock, reopenApp } = await startApp([CYCLE_REMINDER]);
     clock.setTimeZone('Asia/Tokyo');
     await reopenApp();

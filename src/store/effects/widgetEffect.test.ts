@@ -1,7 +1,6 @@
 import { createTestAdapters } from '../../../test/support/createTestAdapters';
+import { launchStore } from '../../../test/support/launchStore';
 import { parseWidgetTimeline } from '../../domain/widget';
-import { initializeApp } from '../../services/initializeApp';
-import { createAppStore } from '../appStore';
 import {
   startWidgetEffect,
   WIDGET_REFRESH_DELAY_MILLISECONDS,
@@ -18,7 +17,7 @@ async function startEffect(options = {}) {
     scenario: 'threePeriods',
     ...options,
   });
-  const store = createAppStore(await initializeApp(adapters));
+  const store = await launchStore(adapters);
   jest.useFakeTimers();
   startWidgetEffect(store);
   await waitForRefresh();
@@ -35,17 +34,17 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-it('publishes at launch', async () => {
+test('publishes at launch', async () => {
   const { readEntries } = await startEffect();
   expect(readEntries()[0].headline).toBe('5 days');
 });
 
-it('publishes nothing before the privacy note is dismissed', async () => {
+test('publishes nothing before the privacy note is dismissed', async () => {
   const { widgetHost } = await startEffect({ scenario: null });
   expect(widgetHost.publishCount).toBe(0);
 });
 
-it('merges a run of writes into one refresh with the latest mood', async () => {
+test('merges a run of writes into one refresh with the latest mood', async () => {
   const { logMood, widgetHost, readEntries } = await startEffect();
   widgetHost.publishCount = 0;
   logMood(ANGRY);
@@ -55,7 +54,7 @@ it('merges a run of writes into one refresh with the latest mood', async () => {
   expect(readEntries()[0].mood.label).toBe('Happy');
 });
 
-it('does not wait for the delay when the app goes to the background', async () => {
+test('does not wait for the delay when the app goes to the background', async () => {
   const { logMood, adapters, readEntries } = await startEffect();
   logMood(ANGRY);
   adapters.appLifecycle.setState('background');
@@ -63,14 +62,14 @@ it('does not wait for the delay when the app goes to the background', async () =
   expect(readEntries()[0].mood.label).toBe('Angry');
 });
 
-it('does not publish on a lifecycle event if nothing changed', async () => {
+test('does not publish on a lifecycle event if nothing changed', async () => {
   const { adapters, widgetHost } = await startEffect();
   adapters.appLifecycle.setState('background');
   await waitForRefresh();
   expect(widgetHost.publishCount).toBe(1);
 });
 
-it('starts the timeline on the new date after midnight', async () => {
+test('starts the timeline on the new date after midnight', async () => {
   const { adapters, syncClock, readEntries } = await startEffect();
   adapters.clock.setNow('2027-03-22T00:00');
   syncClock();
@@ -78,7 +77,7 @@ it('starts the timeline on the new date after midnight', async () => {
   expect(readEntries()[0].date).toBe('2027-03-22');
 });
 
-it('starts no refresh while the previous one is running', async () => {
+test('starts no refresh while the previous one is running', async () => {
   const { logMood, widgetHost } = await startEffect();
   const publishTimeline = jest
     .spyOn(widgetHost, 'publishTimeline')
@@ -90,7 +89,7 @@ it('starts no refresh while the previous one is running', async () => {
   expect(publishTimeline).toHaveBeenCalledTimes(1);
 });
 
-it('removes the old details if the hidden timeline cannot be stored', async () => {
+test('removes the old details if the hidden timeline cannot be stored', async () => {
   const { updateSettings, widgetHost } = await startEffect();
   jest
     .spyOn(widgetHost, 'publishTimeline')
@@ -100,7 +99,7 @@ it('removes the old details if the hidden timeline cannot be stored', async () =
   expect(widgetHost.timelineJson).toBeNull();
 });
 
-it('retries a failed refresh at the next lifecycle event', async () => {
+test('retries a failed refresh at the next lifecycle event', async () => {
   const { logMood, adapters, widgetHost, readEntries } = await startEffect();
   jest
     .spyOn(widgetHost, 'publishTimeline')
@@ -112,7 +111,7 @@ it('retries a failed refresh at the next lifecycle event', async () => {
   expect(readEntries()[0].mood.label).toBe('Angry');
 });
 
-it('leaves the widget cleared after delete-all', async () => {
+test('leaves the widget cleared after delete-all', async () => {
   const { logMood, deleteAllData, widgetHost } = await startEffect();
   logMood(ANGRY);
   await deleteAllData();

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { readFileSync } from 'node:fs';
 import { DATABASE_PATH } from '../../../dev/fakes/sqlJsDriver';
 import { createTestAdapters } from '../../../test/support/createTestAdapters';
+import { launchStore } from '../../../test/support/launchStore';
 import { mutateText } from '../../../test/support/mutateText';
 import { getFixturePath, readFixture } from '../../../test/support/readFixture';
 import { readDiary } from '../../database/diaryTables';
@@ -12,8 +13,6 @@ import { ImportError } from '../../domain/import';
 import { DEFAULT_SETTINGS, TABLE_NAMES } from '../../domain/model';
 import { loadImportText } from '../../services/backup/loadImport';
 import { removeSharedFiles } from '../../services/fileSharing';
-import { initializeApp } from '../../services/initializeApp';
-import { createAppStore } from '../appStore';
 
 const BACKUP_TEXT = readFixture('backup-v1.json');
 const IMPORT_FIXTURES = [
@@ -27,12 +26,12 @@ const IMPORT_FIXTURES = [
 async function startStore(options = {}, beforeLaunch?) {
   const adapters = await createTestAdapters(options);
   beforeLaunch?.(adapters);
-  const state = createAppStore(await initializeApp(adapters)).getState();
+  const state = (await launchStore(adapters)).getState();
   return {
     ...state,
     adapters,
-    read: () => readDiary(state.database),
-    load: text => loadImportText(text, adapters.clock),
+    readDiary: () => readDiary(state.database),
+    loadText: text => loadImportText(text, adapters.clock),
   };
 }
 
@@ -47,8 +46,8 @@ describe('format fixtures', () => {
     async version => {
       const text = readFixture(`backup-v${version}.json`);
       const app = await startStore();
-      app.restoreBackup(await app.load(text));
-      expect(app.read()).toMatchObject(pickTables(JSON.parse(text)));
+      app.restoreBackup(await app.loadText(text));
+      expect(app.readDiary()).toMatchObject(pickTables(JSON.parse(text)));
     },
   );
 
@@ -59,7 +58,9 @@ describe('format fixtures', () => {
       const app = await startStore({ scenario: null }, ({ disk }) =>
         disk.writeFile(DATABASE_PATH, bytes),
       );
-      expect(app.read()).toMatchObject(pickTables(JSON.parse(BACKUP_TEXT)));
+      expect(app.readDiary()).toMatchObject(
+        pickTables(JSON.parse(BACKUP_TEXT)),
+      );
     },
   );
 });
@@ -68,17 +69,17 @@ describe('export', () => {
   test('a saved backup sets lastExportDate', async () => {
     const app = await startStore();
     await app.exportDiary('json');
-    expect(app.read().settings.lastExportDate).toBe('2027-03-21');
+    expect(app.readDiary().settings.lastExportDate).toBe('2027-03-21');
   });
 
   test.each([
     ['a cancelled backup', 'json', 'cancelled'],
     ['a spreadsheet', 'csv', 'saved'],
-  ])('%s leaves lastExportDate alone', async (_, format, saveResult) => {
+  ])('%s does not set lastExportDate', async (_, format, saveResult) => {
     const app = await startStore();
     app.adapters.documentPicker.saveResult = saveResult;
     await app.exportDiary(format);
-    expect(app.read().settings.lastExportDate).toBeNull();
+    expect(app.readDiary().settings.lastExportDate).toBeNull();
   });
 
   test('a failed save removes the temporary file', async () => {
@@ -135,13 +136,13 @@ describe('restore', () => {
           diary: { dayNotes: [{ date: '2027-03-01', text, updatedAt: 0 }] },
         });
         await app.exportDiary('json');
-        const expectedDiary = app.read();
+        const expectedDiary = app.readDiary();
         await app.deleteAllData();
         app.updateSettings({ privacyNoteDismissed: true });
         app.restoreBackup(
-          await app.load(app.adapters.documentPicker.savedFiles[0].text),
+          await app.loadText(app.adapters.documentPicker.savedFiles[0].text),
         );
-        expect(app.read()).toEqual(expectedDiary);
+        expect(app.readDiary()).toEqual(expectedDiary);
       }),
       { seed: 6, numRuns: 15 },
     );
@@ -153,8 +154,8 @@ describe('restore', () => {
       backgroundUri: 'backgrounds/a.jpg',
     };
     const app = await startStore({ diary: { settings } });
-    app.restoreBackup(await app.load(BACKUP_TEXT));
-    expect(app.read().settings).toMatchObject({
+    app.restoreBackup(await app.loadText(BACKUP_TEXT));
+    expect(app.readDiary().settings).toMatchObject({
       ...settings,
       themeColor: 'sage',
     });
@@ -162,9 +163,9 @@ describe('restore', () => {
 
   test('merge keeps the settings', async () => {
     const app = await startStore({ scenario: 'threePeriods' });
-    const { settings } = app.read();
-    app.mergeRecords((await app.load(BACKUP_TEXT)).records);
-    expect(app.read().settings).toEqual(settings);
+    const { settings } = app.readDiary();
+    app.mergeRecords((await app.loadText(BACKUP_TEXT)).records);
+    expect(app.readDiary().settings).toEqual(settings);
   });
 
   test.each([
@@ -175,21 +176,21 @@ describe('restore', () => {
     'COMMIT',
   ])('a failure at "%s" leaves the diary as it was', async statement => {
     const app = await startStore({ scenario: 'threePeriods' });
-    const diary = app.read();
-    const backup = await app.load(BACKUP_TEXT);
+    const diary = app.readDiary();
+    const backup = await app.loadText(BACKUP_TEXT);
     app.adapters.sqlDriver.failurePattern = new RegExp(statement);
     expect(() => app.restoreBackup(backup)).toThrow('disk I/O error');
-    expect(app.read()).toEqual(diary);
+    expect(app.readDiary()).toEqual(diary);
   });
 
   test('every mutation of a backup is refused or restores whole', async () => {
     const app = await startStore();
     await fc.assert(
       fc.asyncProperty(mutateText(BACKUP_TEXT), async text => {
-        const backup = await app.load(text).catch(error => error);
+        const backup = await app.loadText(text).catch(error => error);
         fc.pre(!(backup instanceof ImportError));
         app.restoreBackup(backup);
-        const diary = app.read();
+        const diary = app.readDiary();
         expect(TABLE_NAMES.map(name => diary[name].length)).toEqual(
           TABLE_NAMES.map(name => backup.records[name]?.length),
         );
@@ -205,11 +206,11 @@ test.each([...IMPORT_FIXTURES.map(name => `import/${name}`), 'backup-v1.json'])(
     const app = await startStore({ scenario: 'threePeriods' });
     await fc.assert(
       fc.asyncProperty(mutateText(readFixture(name)), async text => {
-        const file = await app.load(text).catch(error => error);
+        const file = await app.loadText(text).catch(error => error);
         fc.pre(!(file instanceof ImportError));
         app.mergeRecords(file.records);
         expect(
-          hasRecords(app.mergeRecords((await app.load(text)).records)),
+          hasRecords(app.mergeRecords((await app.loadText(text)).records)),
         ).toBe(false);
       }),
       { seed: 6, numRuns: 50 },
@@ -221,7 +222,7 @@ describe('delete-all', () => {
   test('empties every table', async () => {
     const app = await startStore({ scenario: 'sixMonths' });
     await app.deleteAllData();
-    expect(app.read()).toEqual({
+    expect(app.readDiary()).toEqual({
       ...EMPTY_RECORDS,
       settings: DEFAULT_SETTINGS,
     });

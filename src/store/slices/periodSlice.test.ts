@@ -1,7 +1,6 @@
 import { createPeriods } from '../../../test/support/createPeriods';
 import { createTestAdapters } from '../../../test/support/createTestAdapters';
-import { initializeApp } from '../../services/initializeApp';
-import { createAppStore } from '../appStore';
+import { launchStore } from '../../../test/support/launchStore';
 
 const periods = createPeriods([28, 28]).map((period, index) => ({
   ...period,
@@ -10,7 +9,7 @@ const periods = createPeriods([28, 28]).map((period, index) => ({
 
 async function createStore() {
   const adapters = await createTestAdapters({ diary: { periods } });
-  return createAppStore(await initializeApp(adapters));
+  return launchStore(adapters);
 }
 
 test('undoing a deletion restores the record and the review that it cleared', async () => {

@@ -1,7 +1,7 @@
 import { createRandom } from '../../../dev/scenarios/random';
 import { startEffects } from '../../../src/store/effects';
 import { createTestAdapters } from '../../support/createTestAdapters';
-import { launchStore } from '../launchStore';
+import { launchStore } from '../../support/launchStore';
 import { createEmptyModel, readWallClock, shiftDate } from './diaryModel';
 
 /** Pairs of what is typed and what must be stored. */
