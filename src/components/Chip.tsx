@@ -8,19 +8,13 @@ interface ChipProps {
   label: string;
   isSelected: boolean;
   onPress(): void;
-  role?: 'radio' | 'checkbox';
 }
 
-export function Chip({
-  label,
-  isSelected,
-  onPress,
-  role = 'radio',
-}: ChipProps) {
+export function Chip({ label, isSelected, onPress }: ChipProps) {
   const { colors } = useTheme();
   return (
     <Touchable
-      role={role}
+      role="radio"
       aria-checked={isSelected}
       aria-label={label}
       hitSlop={6}

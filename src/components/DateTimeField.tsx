@@ -1,7 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import { useContext, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import type { LocalDate, LocalTime } from '../domain/date';
 import { useAdapters } from '../hooks/useAdapters';
@@ -32,9 +31,8 @@ function PickerField({
   isEmpty,
   ...pickerOptions
 }: PickerFieldProps) {
-  const { t } = useTranslation();
+  const { t, localeTag, uses24HourClock, formatDate } = useLocalization();
   const { DateTimePicker } = useAdapters();
-  const { localeTag, uses24HourClock, formatDate } = useLocalization();
   const { colors, colorScheme } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   // Android's dialog has its own window, above the lock screen.

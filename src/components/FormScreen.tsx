@@ -21,7 +21,6 @@ interface FormScreenProps {
   title: string;
   formExit: FormExit;
   onSave(): void;
-  isSaving?: boolean;
   /** Stands above the Save button, where it is visible at any scroll position. */
   error?: string | null;
   /** Omit it for a new record. */
@@ -33,7 +32,6 @@ export function FormScreen({
   title,
   formExit,
   onSave,
-  isSaving,
   error,
   deletion,
   children,
@@ -63,11 +61,7 @@ export function FormScreen({
       footer={
         <>
           <InlineError message={error} />
-          <Button
-            label={t('common.actions.save')}
-            isBusy={isSaving}
-            onPress={saveOnce}
-          />
+          <Button label={t('common.actions.save')} onPress={saveOnce} />
         </>
       }
     >

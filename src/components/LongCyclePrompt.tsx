@@ -10,56 +10,46 @@ import { useCycleHistory } from '../hooks/useCycleHistory';
 import { useLocalization } from '../hooks/useLocalization';
 import { usePeriodWrites } from '../hooks/usePeriodWrites';
 import { useSheet, type SheetState } from '../hooks/useSheet';
-import { BottomSheet } from './BottomSheet';
-import { Button } from './Button';
 import { CyclePrompt } from './CyclePrompt';
+import { QuestionSheet } from './QuestionSheet';
 
 function LongCycleSheet({
-  subject,
-  isVisible,
-  closeSheet,
-  answerSheet,
-}: SheetState<LongInterval<PeriodRecord>>) {
+  sheet,
+}: {
+  sheet: SheetState<LongInterval<PeriodRecord>>;
+}) {
   const { t, formatDate } = useLocalization();
   const navigation = useNavigation();
   const { reviewCycle } = usePeriodWrites();
-  if (!subject) {
+  if (!sheet.subject) {
     return null;
   }
 
-  const { period, length, suggestedStartDate: startDate } = subject;
+  const { period, length, suggestedStartDate: startDate } = sheet.subject;
   return (
-    <BottomSheet
-      isVisible={isVisible}
+    <QuestionSheet
+      sheet={sheet}
       title={t('periods.longCycle.title')}
       message={t('periods.longCycle.message', {
         date: formatDate(period.startDate, 'dayMonth'),
         count: length,
       })}
-      onClose={closeSheet}
-    >
-      <Button
-        label={t('periods.longCycle.add')}
-        onPress={() =>
-          answerSheet(() => navigation.navigate('PeriodEditor', { startDate }))
-        }
-      />
-      <Button
-        variant="secondary"
-        label={t('periods.longCycle.exclude')}
-        onPress={() => answerSheet(() => reviewCycle(period.id, 'excluded'))}
-      />
-      <Button
-        variant="secondary"
-        label={t('periods.longCycle.keep')}
-        onPress={() => answerSheet(() => reviewCycle(period.id, 'kept'))}
-      />
-      <Button
-        variant="plain"
-        label={t('common.actions.notNow')}
-        onPress={closeSheet}
-      />
-    </BottomSheet>
+      answers={[
+        {
+          label: t('periods.longCycle.add'),
+          onPress: () => navigation.navigate('PeriodEditor', { startDate }),
+        },
+        {
+          label: t('periods.longCycle.exclude'),
+          onPress: () => reviewCycle(period.id, 'excluded'),
+        },
+        {
+          label: t('periods.longCycle.keep'),
+          onPress: () => reviewCycle(period.id, 'kept'),
+        },
+      ]}
+      cancelLabel={t('common.actions.notNow')}
+    />
   );
 }
 
@@ -81,7 +71,7 @@ export function LongCyclePrompt() {
           onPress={() => sheet.openSheet(interval)}
         />
       )}
-      <LongCycleSheet {...sheet} />
+      <LongCycleSheet sheet={sheet} />
     </>
   );
 }

@@ -40,12 +40,11 @@ export function MoodIcon({ mood, size = 24 }: MoodIconProps) {
   return <NamedIcon size={size} color={getMoodColor(colors, mood)} />;
 }
 
-export function MoodTile({ mood, size }: MoodIconProps) {
+export function MoodTile({ mood }: { mood: Mood }) {
   const { colors } = useTheme();
   return (
     <IconTile
       icon={MOOD_ICONS[getMoodName(mood)]}
-      size={size}
       color={getMoodColor(colors, mood)}
       backgroundColor={getMoodTint(colors, mood)}
     />

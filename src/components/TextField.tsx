@@ -40,7 +40,8 @@ export function BareTextInput({
   );
 }
 
-interface TextFieldProps extends BareTextInputProps, FieldProps {
+interface TextFieldProps
+  extends Omit<BareTextInputProps, 'onFocus' | 'onBlur'>, FieldProps {
   value: string;
   /** In code points. Longer text is kept and reported, never cut. */
   maxLength?: number;
@@ -50,7 +51,6 @@ export function TextField({
   error,
   maxLength = Infinity,
   placeholder,
-  onBlur,
   ...inputProps
 }: TextFieldProps) {
   const { t } = useTranslation();
@@ -76,10 +76,7 @@ export function TextField({
         placeholder={isPlaceholderAbove ? undefined : placeholder}
         style={[inputStyle, inputProps.multiline && styles.multiline]}
         onFocus={() => setIsFocused(true)}
-        onBlur={event => {
-          setIsFocused(false);
-          onBlur?.(event);
-        }}
+        onBlur={() => setIsFocused(false)}
         {...inputProps}
       />
       {maxLength !== Infinity && (

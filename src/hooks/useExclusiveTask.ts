@@ -2,8 +2,8 @@ import { useRef, useState } from 'react';
 import { useAppStore } from './useAppStore';
 
 /** `runTask` ignores calls while `task` is running, and shows `failureMessage` in a toast if it rejects. */
-export function useExclusiveTask(
-  task: () => Promise<void>,
+export function useExclusiveTask<Arguments extends unknown[]>(
+  task: (...args: Arguments) => Promise<void>,
   failureMessage: string,
 ) {
   const showToast = useAppStore(state => state.showToast);
@@ -11,14 +11,14 @@ export function useExclusiveTask(
   // A second tap can arrive before the state has rendered.
   const isRunningRef = useRef(false);
 
-  async function runTask(): Promise<void> {
+  async function runTask(...args: Arguments): Promise<void> {
     if (isRunningRef.current) {
       return;
     }
     isRunningRef.current = true;
     setIsRunning(true);
     try {
-      await task();
+      await task(...args);
     } catch {
       showToast({ message: failureMessage, tone: 'error' });
     } finally {

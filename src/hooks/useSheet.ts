@@ -6,8 +6,6 @@ export interface SheetState<Subject> {
   isVisible: boolean;
   openSheet(subject: Subject): void;
   closeSheet(): void;
-  /** Closes the sheet and runs `applyAnswer`. Does nothing while the sheet slides out. */
-  answerSheet(applyAnswer: () => void): void;
 }
 
 /** The state of a bottom sheet that asks about one `Subject`. */
@@ -22,11 +20,5 @@ export function useSheet<Subject>(): SheetState<Subject> {
       setIsVisible(true);
     },
     closeSheet: () => setIsVisible(false),
-    answerSheet(applyAnswer) {
-      if (isVisible) {
-        setIsVisible(false);
-        applyAnswer();
-      }
-    },
   };
 }

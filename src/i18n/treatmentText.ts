@@ -1,12 +1,13 @@
 import type { Treatment } from '../domain/model';
+import { formatDateRange } from './dateRangeText';
 import type { Localization } from './localization';
 
 export function describeTreatmentDates(
-  { t, formatDate }: Localization,
+  localization: Localization,
   { startDate, endDate }: Treatment,
 ): string {
-  const start = formatDate(startDate, 'shortDate');
+  const { t, formatDate } = localization;
   return endDate
-    ? t('common.dateRange', { start, end: formatDate(endDate, 'shortDate') })
-    : t('treatments.fromDate', { date: start });
+    ? formatDateRange(localization, { startDate, endDate })
+    : t('treatments.fromDate', { date: formatDate(startDate, 'shortDate') });
 }

@@ -1,5 +1,4 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { LinkRow } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
@@ -19,8 +18,7 @@ export function DateOrderQuestion({
   ambiguity,
   onAnswer,
 }: DateOrderQuestionProps) {
-  const { t } = useTranslation();
-  const { formatDate } = useLocalization();
+  const { t, formatDate } = useLocalization();
   const question = t('backup.dateOrder.title', { value: ambiguity.value });
   useAnnouncement(question);
   return (

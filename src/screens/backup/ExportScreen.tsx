@@ -2,7 +2,6 @@ import Archive from 'lucide-react-native/icons/archive';
 import Download from 'lucide-react-native/icons/download';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Table from 'lucide-react-native/icons/table';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -20,8 +19,7 @@ const FORMATS = [
 ] as const;
 
 export function ExportScreen() {
-  const { t } = useTranslation();
-  const { formatDate } = useLocalization();
+  const { t, formatDate } = useLocalization();
   const lastExportDate = useAppStore(state => state.settings.lastExportDate);
   const { activeFormat, startExport } = useExport();
 

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconTile } from '../../components/IconTile';
@@ -17,8 +16,7 @@ interface FileSummaryProps {
 }
 
 export function FileSummary({ file, fileName }: FileSummaryProps) {
-  const { t } = useTranslation();
-  const { formatDate } = useLocalization();
+  const { t, formatDate } = useLocalization();
   const formatPeriod = useFormatPeriod();
   const dateRange = useMemo(() => getRecordDateRange(file.records), [file]);
   const sourceName = t(`backup.sources.${file.source}`);

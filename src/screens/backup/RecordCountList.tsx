@@ -9,7 +9,6 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pill from 'lucide-react-native/icons/pill';
 import Settings from 'lucide-react-native/icons/settings';
 import Sun from 'lucide-react-native/icons/sun';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import type { Icon } from '../../components/icon';
 import { Row } from '../../components/Row';
@@ -46,8 +45,7 @@ export function RecordCountList({
   records,
   includesSettings,
 }: RecordCountListProps) {
-  const { t } = useTranslation();
-  const { formatInteger } = useLocalization();
+  const { t, formatInteger } = useLocalization();
   const counts = countRecords(records);
   return (
     <RowGroup title={title}>

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
@@ -9,8 +8,7 @@ import { useFormatPeriod } from './useFormatPeriod';
 const MAX_LISTED_PERIODS = 5;
 
 export function SkippedList({ skippedItems }: { skippedItems: SkippedItem[] }) {
-  const { t } = useTranslation();
-  const { formatInteger } = useLocalization();
+  const { t, formatInteger } = useLocalization();
   const formatPeriod = useFormatPeriod();
 
   function describePeriods(items: SkippedItem[]): string | undefined {

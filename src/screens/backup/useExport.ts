@@ -1,27 +1,29 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ExportFormat } from '../../domain/backup/fileLimits';
-import { useAppStoreApi } from '../../hooks/useAppStore';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import { yieldToUi } from '../../services/backup/yieldToUi';
 
 export function useExport() {
   const { t } = useTranslation();
-  const store = useAppStoreApi();
-  const [activeFormat, setActiveFormat] = useState<ExportFormat | null>(null);
+  const exportDiary = useAppStore(state => state.exportDiary);
+  const showToast = useAppStore(state => state.showToast);
+  const [latestFormat, setLatestFormat] = useState<ExportFormat | null>(null);
 
-  async function startExport(format: ExportFormat): Promise<void> {
-    const { exportDiary, showToast } = store.getState();
-    setActiveFormat(format);
-    await yieldToUi();
-    try {
+  const { isRunning, runTask } = useExclusiveTask(
+    async (format: ExportFormat) => {
+      setLatestFormat(format);
+      await yieldToUi();
       if ((await exportDiary(format)) === 'saved') {
         showToast({ message: t(`backup.export.${format}.saved`) });
       }
-    } catch {
-      showToast({ message: t('backup.export.failed'), tone: 'error' });
-    }
-    setActiveFormat(null);
-  }
+    },
+    t('backup.export.failed'),
+  );
 
-  return { activeFormat, startExport };
+  return {
+    activeFormat: isRunning ? latestFormat : null,
+    startExport: runTask,
+  };
 }

@@ -1,8 +1,10 @@
 import type { PeriodDates } from '../../domain/model';
 import { useLocalization } from '../../hooks/useLocalization';
+import { formatDateRange } from '../../i18n/dateRangeText';
 
 export function useFormatPeriod(): (period: PeriodDates) => string {
-  const { t, formatDate } = useLocalization();
+  const localization = useLocalization();
+  const { t, formatDate } = localization;
   return ({ startDate, endDate }) => {
     const start = formatDate(startDate, 'shortDate');
     if (endDate === null) {
@@ -10,6 +12,6 @@ export function useFormatPeriod(): (period: PeriodDates) => string {
     }
     return endDate === startDate
       ? start
-      : t('common.dateRange', { start, end: formatDate(endDate, 'shortDate') });
+      : formatDateRange(localization, { startDate, endDate });
   };
 }

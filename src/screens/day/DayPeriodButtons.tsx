@@ -3,9 +3,9 @@ import Check from 'lucide-react-native/icons/check';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { StyleSheet, View } from 'react-native';
-import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { PeriodEndSheet } from '../../components/PeriodEndSheet';
+import { QuestionSheet } from '../../components/QuestionSheet';
 import type { DayPeriods } from '../../domain/cycle';
 import type { LocalDate } from '../../domain/date';
 import type { PeriodRecord } from '../../domain/model';
@@ -29,7 +29,7 @@ export function DayPeriodButtons({
   const navigation = useNavigation();
   const actions = usePeriodActions();
   const moveSheet = useSheet<PeriodRecord>();
-  const { subject: periodToMove, answerSheet } = moveSheet;
+  const periodToMove = moveSheet.subject;
 
   const pressMainButton = useSinglePress(() => {
     if (containingPeriod) {
@@ -58,33 +58,25 @@ export function DayPeriodButtons({
         />
       )}
       {periodToMove && (
-        <BottomSheet
-          isVisible={moveSheet.isVisible}
+        <QuestionSheet
+          sheet={moveSheet}
           title={t('periods.moveSheet.title')}
           message={t('periods.moveSheet.message', {
             date: formatDate(periodToMove.startDate, 'dayMonth'),
           })}
-          onClose={moveSheet.closeSheet}
-        >
-          <Button
-            label={t('periods.moveSheet.move', {
-              date: formatDate(date, 'dayMonth'),
-            })}
-            onPress={() =>
-              answerSheet(() => actions.movePeriodStart(periodToMove, date))
-            }
-          />
-          <Button
-            variant="secondary"
-            label={t('periods.moveSheet.separate')}
-            onPress={() => answerSheet(() => actions.startPeriod(date))}
-          />
-          <Button
-            variant="plain"
-            label={t('common.actions.cancel')}
-            onPress={moveSheet.closeSheet}
-          />
-        </BottomSheet>
+          answers={[
+            {
+              label: t('periods.moveSheet.move', {
+                date: formatDate(date, 'dayMonth'),
+              }),
+              onPress: () => actions.movePeriodStart(periodToMove, date),
+            },
+            {
+              label: t('periods.moveSheet.separate'),
+              onPress: () => actions.startPeriod(date),
+            },
+          ]}
+        />
       )}
       <PeriodEndSheet sheet={actions.endSheet} />
     </View>

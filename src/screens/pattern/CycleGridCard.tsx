@@ -1,20 +1,19 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ChartLegend, Swatch } from '../../components/ChartLegend';
 import { Divider } from '../../components/Divider';
-import type { Database } from '../../database/database';
-import type { TableName, Treatment } from '../../domain/model';
+import type { Treatment } from '../../domain/model';
 import {
   getOverlapSpan,
   getValueScale,
   type ItemPattern,
 } from '../../domain/pattern';
-import { useDiaryQuery } from '../../hooks/useDiaryQuery';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useTheme } from '../../hooks/useTheme';
+import { useTreatments } from '../../hooks/useTreatments';
 import { listValueNames } from '../../i18n/patternText';
+import { describeTreatmentDates } from '../../i18n/treatmentText';
 import { blendColors, spacing } from '../../theme';
 import {
   CycleGridRow,
@@ -25,22 +24,10 @@ import {
 import { DayAxis } from './DayAxis';
 import { UnknownDayDot } from './UnknownDayDot';
 
-const TREATMENT_TABLES: readonly TableName[] = ['treatments'];
-const listTreatments = (database: Database) => database.treatments.listAll();
-
 const MIN_VALUE_OPACITY = 0.34;
 
 function TreatmentLine({ treatment }: { treatment: Treatment }) {
-  const { t } = useTranslation();
-  const { formatDate } = useLocalization();
-  const start = formatDate(treatment.startDate, 'shortDate');
-  const dates =
-    treatment.endDate === null
-      ? t('pattern.grid.since', { start })
-      : t('common.dateRange', {
-          start,
-          end: formatDate(treatment.endDate, 'shortDate'),
-        });
+  const dates = describeTreatmentDates(useLocalization(), treatment);
   return (
     <View accessible style={styles.treatment}>
       <TreatmentMark style={styles.treatmentKey} />
@@ -57,13 +44,12 @@ function TreatmentLine({ treatment }: { treatment: Treatment }) {
 }
 
 export function CycleGridCard({ pattern }: { pattern: ItemPattern }) {
-  const { t } = useTranslation();
   const localization = useLocalization();
+  const { t } = localization;
   const { colors } = useTheme();
   const cellMargins = useCellMargins();
-  const treatments = useDiaryQuery(TREATMENT_TABLES, listTreatments).filter(
-    treatment =>
-      pattern.cycles.some(({ range }) => getOverlapSpan(range, treatment)),
+  const treatments = useTreatments().filter(treatment =>
+    pattern.cycles.some(({ range }) => getOverlapSpan(range, treatment)),
   );
 
   const { minValue, maxValue } = getValueScale(pattern.item);

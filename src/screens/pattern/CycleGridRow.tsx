@@ -1,5 +1,4 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '../../components/AppText';
 import type { Treatment } from '../../domain/model';
@@ -50,8 +49,7 @@ export function CycleGridRow({
   treatments,
   getValueColor,
 }: CycleGridRowProps) {
-  const { t } = useTranslation();
-  const { formatDate, formatDecimal } = useLocalization();
+  const { t, formatDate, formatDecimal } = useLocalization();
   const { hasLargeText } = useTheme();
   const cellMargins = useCellMargins();
   const { period, range, values, classification } = cycle;

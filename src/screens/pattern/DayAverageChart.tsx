@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ChartLegend, Swatch } from '../../components/ChartLegend';
@@ -32,8 +31,7 @@ function isPremenstrualDay(dayIndex: number): boolean {
 }
 
 function useChartSummary(pattern: ItemPattern): string {
-  const { t } = useTranslation();
-  const { formatDecimal } = useLocalization();
+  const { t, formatDecimal } = useLocalization();
 
   function formatSpanMean(span: DaySpan): string {
     const mean = getMeanOfKnown(
@@ -50,8 +48,8 @@ function useChartSummary(pattern: ItemPattern): string {
 }
 
 export function DayAverageChart({ pattern }: { pattern: ItemPattern }) {
-  const { t } = useTranslation();
   const localization = useLocalization();
+  const { t } = localization;
   const { colors, getTextStyle, hasLargeText } = useTheme();
   const width = useCardContentWidth();
   // When the names do not fit beside the plot, the axis shows numbers and a legend names them.

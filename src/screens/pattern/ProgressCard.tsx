@@ -77,8 +77,7 @@ interface WindowProgressProps {
 }
 
 function WindowProgress({ periodWindow, item }: WindowProgressProps) {
-  const { t } = useTranslation();
-  const { formatDate } = useLocalization();
+  const { t, formatDate } = useLocalization();
   const currentDate = useAppStore(state => state.currentDate);
   const { period, range, dailyValues, isPredicted } = periodWindow;
   const countKnownDays = (span: DaySpan) =>

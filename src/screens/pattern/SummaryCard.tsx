@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -29,8 +28,8 @@ export function SummaryCard({
   items,
   onSelectItem,
 }: SummaryCardProps) {
-  const { t } = useTranslation();
   const localization = useLocalization();
+  const { t } = localization;
   const verdict = describeVerdict(localization, pattern);
   useAnnouncement(verdict);
   const cycleCount = pattern.cycles.length;

@@ -5,6 +5,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useAttemptOpen } from '../../hooks/useAttemptOpen';
 import type { AppState } from '../../store/appStore';
 
 function selectProblem(state: AppState) {
@@ -23,21 +24,15 @@ export function NotificationBanner() {
   const { t } = useTranslation();
   const { links, notifier } = useAdapters();
   const problem = useAppStore(selectProblem);
-  const showToast = useAppStore(state => state.showToast);
+  const attemptOpen = useAttemptOpen();
   if (problem === null) {
     return null;
   }
   const isInexact = problem === 'inexact';
 
-  async function openSettings(): Promise<void> {
-    try {
-      await (isInexact
-        ? notifier.openExactAlarmSettings()
-        : links.openSystemSettings());
-    } catch {
-      showToast({ message: t('common.linkFailed'), tone: 'error' });
-    }
-  }
+  const openSettings = isInexact
+    ? notifier.openExactAlarmSettings
+    : links.openSystemSettings;
 
   return (
     <Banner
@@ -52,7 +47,7 @@ export function NotificationBanner() {
             ? t('reminders.inexact.action')
             : t('common.actions.openSystemSettings')
         }
-        onPress={openSettings}
+        onPress={() => attemptOpen(openSettings)}
       />
     </Banner>
   );

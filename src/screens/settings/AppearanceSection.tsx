@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Languages from 'lucide-react-native/icons/languages';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LinkRow } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
@@ -15,8 +14,7 @@ import { spacing } from '../../theme';
 import { ThemeColorPicker } from './ThemeColorPicker';
 
 export function AppearanceSection() {
-  const { t } = useTranslation();
-  const { language } = useLocalization();
+  const { t, language } = useLocalization();
   const navigation = useNavigation();
   const settings = useAppStore(state => state.settings);
   const hasPhoto = useAppStore(state => state.backgroundPhotoUri !== null);

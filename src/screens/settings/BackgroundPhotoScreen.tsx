@@ -7,7 +7,7 @@ import { Card } from '../../components/Card';
 import { Screen } from '../../components/Screen';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useAppStore } from '../../hooks/useAppStore';
-import { useExclusiveTask } from '../../hooks/useExclusiveTask';
+import { useAttemptOpen } from '../../hooks/useAttemptOpen';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 import { BackgroundPreview } from './BackgroundPreview';
 import { useBackgroundPhotoPicker } from './useBackgroundPhotoPicker';
@@ -19,10 +19,7 @@ export function BackgroundPhotoScreen() {
   const updateSettings = useUpdateSettings();
   const { isPicking, isPermissionDenied, pickPhoto } =
     useBackgroundPhotoPicker();
-  const { runTask: openSystemSettings } = useExclusiveTask(
-    links.openSystemSettings,
-    t('common.linkFailed'),
-  );
+  const attemptOpen = useAttemptOpen();
   const hasPhoto = photoUri !== null;
   const footer = (
     <Button
@@ -42,7 +39,7 @@ export function BackgroundPhotoScreen() {
           <Button
             label={t('common.actions.openSystemSettings')}
             variant="outline"
-            onPress={openSystemSettings}
+            onPress={() => attemptOpen(links.openSystemSettings)}
           />
         </Banner>
       )}

@@ -2,15 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
 import Trash from 'lucide-react-native/icons/trash';
 import Upload from 'lucide-react-native/icons/upload';
-import { useTranslation } from 'react-i18next';
 import { LinkRow } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useLocalization } from '../../hooks/useLocalization';
 
 export function DataSection() {
-  const { t } = useTranslation();
-  const { formatDate } = useLocalization();
+  const { t, formatDate } = useLocalization();
   const navigation = useNavigation();
   const lastExportDate = useAppStore(state => state.settings.lastExportDate);
   return (

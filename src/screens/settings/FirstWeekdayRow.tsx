@@ -1,10 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { BottomSheet } from '../../components/BottomSheet';
-import { Button } from '../../components/Button';
-import { ChoiceRow, LinkRow } from '../../components/Row';
-import { DividedList } from '../../components/RowGroup';
+import { SelectRow } from '../../components/SelectRow';
 import type { Weekday } from '../../domain/date';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -15,56 +10,30 @@ import { getRegionFirstWeekday } from '../../i18n/firstWeekday';
 const FIRST_WEEKDAYS: readonly Weekday[] = [1, 0, 6];
 
 export function FirstWeekdayRow() {
-  const { t } = useTranslation();
-  const { firstWeekday, region, formatWeekday } = useLocalization();
+  const { t, firstWeekday, region, formatWeekday } = useLocalization();
   const override = useAppStore(state => state.settings.firstWeekday);
   const updateSettings = useUpdateSettings();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
 
-  function closeSheet(): void {
-    setIsSheetVisible(false);
-  }
-
-  function selectWeekday(weekday: Weekday | null): void {
-    closeSheet();
-    updateSettings({ firstWeekday: weekday });
-  }
+  const options = [
+    {
+      value: null,
+      label: t('settings.firstWeekday.region'),
+      detail: formatWeekday(getRegionFirstWeekday(region), 'longWeekday'),
+    },
+    ...FIRST_WEEKDAYS.map(weekday => ({
+      value: weekday,
+      label: formatWeekday(weekday, 'longWeekday'),
+    })),
+  ];
 
   return (
-    <>
-      <LinkRow
-        icon={CalendarDays}
-        label={t('settings.firstWeekday.title')}
-        value={formatWeekday(firstWeekday, 'longWeekday')}
-        onPress={() => setIsSheetVisible(true)}
-      />
-      <BottomSheet
-        isVisible={isSheetVisible}
-        title={t('settings.firstWeekday.title')}
-        onClose={closeSheet}
-      >
-        <DividedList>
-          <ChoiceRow
-            label={t('settings.firstWeekday.region')}
-            value={formatWeekday(getRegionFirstWeekday(region), 'longWeekday')}
-            isSelected={override === null}
-            onPress={() => selectWeekday(null)}
-          />
-          {FIRST_WEEKDAYS.map(weekday => (
-            <ChoiceRow
-              key={weekday}
-              label={formatWeekday(weekday, 'longWeekday')}
-              isSelected={override === weekday}
-              onPress={() => selectWeekday(weekday)}
-            />
-          ))}
-        </DividedList>
-        <Button
-          label={t('common.actions.cancel')}
-          variant="secondary"
-          onPress={closeSheet}
-        />
-      </BottomSheet>
-    </>
+    <SelectRow<Weekday | null>
+      icon={CalendarDays}
+      label={t('settings.firstWeekday.title')}
+      valueText={formatWeekday(firstWeekday, 'longWeekday')}
+      value={override}
+      options={options}
+      onChange={weekday => updateSettings({ firstWeekday: weekday })}
+    />
   );
 }

@@ -5,14 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { LinkRow } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { useAdapters } from '../../hooks/useAdapters';
-import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { useAttemptOpen } from '../../hooks/useAttemptOpen';
 import { SERIES_NAME } from '../../platform/siblingApps';
 import { getStorePageUrl, getStoreSearchUrl } from './storeUrls';
 
 export function SiblingAppsSection() {
   const { t } = useTranslation();
   const { links, siblingApps } = useAdapters();
-  const openUrl = useOpenUrl();
+  const attemptOpen = useAttemptOpen();
+  const openUrl = (url: string) => attemptOpen(() => links.openUrl(url));
   return (
     <RowGroup title={t('settings.sections.series', { series: SERIES_NAME })}>
       {siblingApps.map(app => (

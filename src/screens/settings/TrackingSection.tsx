@@ -6,29 +6,19 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { LinkRow, SwitchRow } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
-import type { Database } from '../../database/database';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useCycleStatus } from '../../hooks/useCycleStatus';
-import { useDiaryQuery } from '../../hooks/useDiaryQuery';
+import { useTreatments } from '../../hooks/useTreatments';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
-
-const TREATMENT_TABLES = ['treatments'] as const;
-
-function countOngoingTreatments(database: Database): number {
-  return database.treatments
-    .listAll()
-    .filter(treatment => treatment.endDate === null).length;
-}
 
 export function TrackingSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const settings = useAppStore(state => state.settings);
   const isPaused = useCycleStatus().noPredictionReason === 'paused';
-  const treatmentCount = useDiaryQuery(
-    TREATMENT_TABLES,
-    countOngoingTreatments,
-  );
+  const ongoingCount = useTreatments().filter(
+    ({ endDate }) => endDate === null,
+  ).length;
   const updateSettings = useUpdateSettings();
   return (
     <RowGroup title={t('settings.sections.tracking')}>
@@ -56,8 +46,8 @@ export function TrackingSection() {
         icon={Pill}
         label={t('settings.treatments')}
         value={
-          treatmentCount > 0
-            ? t('settings.ongoingTreatmentCount', { count: treatmentCount })
+          ongoingCount > 0
+            ? t('settings.ongoingTreatmentCount', { count: ongoingCount })
             : undefined
         }
         onPress={() => navigation.navigate('Treatments')}

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -11,8 +10,7 @@ import { ChartFrame } from './ChartFrame';
 
 export function MoodTrendCard({ trend }: { trend: MoodTrend }) {
   const { kind } = trend;
-  const { t } = useTranslation();
-  const { formatDate, formatDecimal } = useLocalization();
+  const { t, formatDate, formatDecimal } = useLocalization();
   const { getTextStyle } = useTheme();
 
   const weekSummaries = trend.weeks.flatMap(({ startDate, average }) =>

@@ -43,8 +43,7 @@ function ColumnHeadings() {
 }
 
 function PhaseTableRow({ row }: { row: PhaseRow }) {
-  const { t } = useTranslation();
-  const { formatDecimal } = useLocalization();
+  const { t, formatDecimal } = useLocalization();
   const { colors, hasLargeText } = useTheme();
   const columnStyles = useColumnStyles();
   const phaseName = t(`common.phases.${row.phase}`);

@@ -23,8 +23,8 @@ import { SymptomDaysCard } from './SymptomDaysCard';
 import { useStatistics } from './useStatistics';
 
 function PatternLinkCard() {
-  const { t } = useTranslation();
   const localization = useLocalization();
+  const { t } = localization;
   const navigation = useNavigation();
   const { verdict, patterns } = usePatternOverview();
   return (

@@ -49,8 +49,7 @@ interface SymptomDaysProps {
 
 function SymptomBars({ symptomDays }: SymptomDaysProps) {
   const width = useCardContentWidth();
-  const { t } = useTranslation();
-  const { formatInteger } = useLocalization();
+  const { t, formatInteger } = useLocalization();
   const { colors, fontScale, hasLargeText } = useTheme();
   const { rowHeight, barTop, lineHeight } = useRowMetrics();
   const barLeft = hasLargeText

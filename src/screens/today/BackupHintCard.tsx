@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { getFirstEntryDate } from '../../database/diaryTables';
@@ -13,8 +12,7 @@ import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 
 /** Renders nothing unless a backup is due. */
 export function BackupHintCard() {
-  const { t } = useTranslation();
-  const { formatDate } = useLocalization();
+  const { t, formatDate } = useLocalization();
   const navigation = useNavigation();
   const updateSettings = useUpdateSettings();
   const settings = useAppStore(state => state.settings);

@@ -2,12 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { DEFAULT_REMINDER_DRAFT } from '../../domain/reminder';
 import { useAppStore, useAppStoreApi } from '../../hooks/useAppStore';
 import { useAttemptWrite } from '../../hooks/useAttemptWrite';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
-
-const REMINDER_TIME = '21:00';
 
 /** Renders until it is answered or dismissed. Settings can turn the check-in on later. */
 export function CheckInOffer() {
@@ -42,12 +41,9 @@ export function CheckInOffer() {
       navigation.navigate('CheckIn');
       if (hasReminder) {
         const message = t('checkIn.offer.reminderMessage');
-        saveReminder({
-          time: REMINDER_TIME,
-          message,
-          enabled: true,
-          cycleWindow: null,
-        }).then(reportReminderState);
+        saveReminder({ ...DEFAULT_REMINDER_DRAFT, message }).then(
+          reportReminderState,
+        );
       }
     });
   }
@@ -59,7 +55,9 @@ export function CheckInOffer() {
     <Banner
       icon={Stethoscope}
       title={t('checkIn.offer.title')}
-      message={t('checkIn.offer.message', { time: formatTime(REMINDER_TIME) })}
+      message={t('checkIn.offer.message', {
+        time: formatTime(DEFAULT_REMINDER_DRAFT.time),
+      })}
       onDismiss={() => attemptUpdateSettings({ checkInOfferDismissed: true })}
     >
       <Button

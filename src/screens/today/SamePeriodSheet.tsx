@@ -1,5 +1,4 @@
-import { BottomSheet } from '../../components/BottomSheet';
-import { Button } from '../../components/Button';
+import { QuestionSheet } from '../../components/QuestionSheet';
 import type { PeriodRecord } from '../../domain/model';
 import { useLocalization } from '../../hooks/useLocalization';
 import type { SheetState } from '../../hooks/useSheet';
@@ -17,32 +16,23 @@ export function SamePeriodSheet({
   onStartSeparate,
 }: SamePeriodSheetProps) {
   const { t, formatDate } = useLocalization();
-  const { subject: period, answerSheet, closeSheet } = sheet;
+  const period = sheet.subject;
   return (
     period && (
-      <BottomSheet
-        isVisible={sheet.isVisible}
+      <QuestionSheet
+        sheet={sheet}
         title={t('periods.sameSheet.title')}
         message={t('periods.moveSheet.message', {
           date: formatDate(period.startDate, 'dayMonth'),
         })}
-        onClose={closeSheet}
-      >
-        <Button
-          label={t('periods.sameSheet.continue')}
-          onPress={() => answerSheet(() => onReopen(period))}
-        />
-        <Button
-          variant="secondary"
-          label={t('periods.moveSheet.separate')}
-          onPress={() => answerSheet(onStartSeparate)}
-        />
-        <Button
-          variant="plain"
-          label={t('common.actions.cancel')}
-          onPress={closeSheet}
-        />
-      </BottomSheet>
+        answers={[
+          {
+            label: t('periods.sameSheet.continue'),
+            onPress: () => onReopen(period),
+          },
+          { label: t('periods.moveSheet.separate'), onPress: onStartSeparate },
+        ]}
+      />
     )
   );
 }

@@ -12,8 +12,8 @@ import {
 import type { TreatmentDraft } from '../../domain/treatment';
 import { useAppStoreApi } from '../../hooks/useAppStore';
 import { useForm } from '../../hooks/useForm';
+import { useTreatments } from '../../hooks/useTreatments';
 import type { ScreenProps } from '../../navigation/routes';
-import { useTreatments } from './useTreatments';
 
 export function TreatmentEditorScreen({
   route: { params },

@@ -7,14 +7,14 @@ import { LinkRow } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { useLocalization } from '../../hooks/useLocalization';
+import { useTreatments } from '../../hooks/useTreatments';
 import { describeTreatmentDates } from '../../i18n/treatmentText';
 import type { ScreenProps } from '../../navigation/routes';
-import { useTreatments } from './useTreatments';
 
 export function TreatmentsScreen({ navigation }: ScreenProps<'Treatments'>) {
   const localization = useLocalization();
   const { t } = localization;
-  const treatments = useTreatments();
+  const treatments = [...useTreatments()].reverse();
   const addButton = (
     <Button
       icon={Plus}

@@ -17,10 +17,11 @@ import {
   type Report,
   type ReportSection,
 } from '../../domain/report';
+import { formatDateRange } from '../../i18n/dateRangeText';
 import type { Localization } from '../../i18n/localization';
 import { getItemName } from '../../i18n/patternText';
 import type { GridBlock, GridCell, GridRow } from './reportDocument';
-import { formatMean, formatRange, toIntensity } from './reportText';
+import { formatMean, toIntensity } from './reportText';
 
 /** The premenstrual week and a 35-day cycle. More columns would be illegible on paper. */
 const MAX_GRID_DAY_COUNT = 42;
@@ -200,7 +201,7 @@ export function createGridBlocks(
     .map(run => {
       const { startIndex, dayCount } = run;
       const hasResults = startIndex === 0 && isSectionCompared(report, section);
-      const dateLabel = formatRange(localization, {
+      const dateLabel = formatDateRange(localization, {
         startDate: dates[startIndex]!,
         endDate: dates[startIndex + dayCount - 1]!,
       });

@@ -1,10 +1,11 @@
-import { countDays, type DateRange } from '../../domain/date';
+import { countDays } from '../../domain/date';
 import {
   getValueScale,
   type DayValue,
   type PatternItem,
 } from '../../domain/pattern';
 import type { ReportSpan } from '../../domain/report';
+import { formatDateRange } from '../../i18n/dateRangeText';
 import type { Localization } from '../../i18n/localization';
 import type { Intensity } from './reportDocument';
 
@@ -22,22 +23,12 @@ export function formatMean(
   return mean === null ? MISSING_VALUE : formatDecimal(mean);
 }
 
-export function formatRange(
-  { t, formatDate }: Localization,
-  { startDate, endDate }: DateRange,
-): string {
-  return t('common.dateRange', {
-    start: formatDate(startDate, 'shortDate'),
-    end: formatDate(endDate, 'shortDate'),
-  });
-}
-
 export function getSpanTitle(
   localization: Localization,
   { period, range }: ReportSpan,
 ): string {
   return period
-    ? formatRange(localization, range)
+    ? formatDateRange(localization, range)
     : localization.formatDate(range.startDate, 'monthYear');
 }
 

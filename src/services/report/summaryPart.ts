@@ -1,10 +1,11 @@
 import { countDays } from '../../domain/date';
 import { getOverallVerdict } from '../../domain/pattern';
 import { countLoggedDays, getSpanKind, type Report } from '../../domain/report';
+import { formatDateRange } from '../../i18n/dateRangeText';
 import type { Localization } from '../../i18n/localization';
 import { describeTreatmentDates } from '../../i18n/treatmentText';
 import type { LabeledText, ReportBlock, ReportPart } from './reportDocument';
-import { describeSpanCount, formatRange, MISSING_VALUE } from './reportText';
+import { describeSpanCount, MISSING_VALUE } from './reportText';
 import { createComparisonTables, createFrequencyTables } from './summaryTables';
 
 function describeLengths({ t }: Localization, lengths: number[]): string {
@@ -124,7 +125,7 @@ export function createSummaryPart(
   const { t, formatDate } = localization;
   const { sections, createdDate } = report;
   const kind = getSpanKind(sections);
-  const dates = formatRange(localization, {
+  const dates = formatDateRange(localization, {
     startDate: sections[0]!.range.startDate,
     endDate: sections.at(-1)!.range.endDate,
   });
