@@ -2,6 +2,7 @@ import { act, fireEvent } from '@testing-library/react-native';
 import { createDayNote } from '../support/createEntries';
 import {
   enterText,
+  expectNoWriteError,
   getButton,
   pressControl,
   pressControls,
@@ -149,6 +150,7 @@ describe('day note', () => {
     await enterText('Day note', 'a'.repeat(2001));
     await pressControl('Save');
     expect(screen.getByRole('alert')).toHaveTextContent(/Remove 1 character/);
+    expectNoWriteError();
     expect((await readDiary()).dayNotes).toMatchObject([{ text: 'Quiet day' }]);
   });
 

@@ -2,6 +2,7 @@ import { createMoodEntry } from '../support/createEntries';
 import {
   advanceTimers,
   enterText,
+  expectNoWriteError,
   pickDateTime,
   pressControl,
   renderApp,
@@ -170,6 +171,7 @@ describe('mood editor', () => {
     await enterText('Note', 'a'.repeat(503));
     await pressControl('Save');
     expect(screen.getByRole('alert')).toHaveTextContent(/Remove 3 characters/);
+    expectNoWriteError();
     expect((await readDiary()).moodEntries).toEqual([]);
   });
 

@@ -1,6 +1,7 @@
 import { createReminder } from '../support/createRecords';
 import {
   enterText,
+  expectNoWriteError,
   getButton,
   pickDateTime,
   pressControl,
@@ -102,6 +103,7 @@ test('a message of 81 characters is not saved', async () => {
   await enterText('Message', 'a'.repeat(81));
   await pressControl('Save');
   expect(screen.getByRole('alert')).toHaveTextContent(/Remove 1 character/);
+  expectNoWriteError();
   expect((await readDiary()).reminders).toEqual([]);
 });
 

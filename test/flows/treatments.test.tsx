@@ -5,6 +5,7 @@ import {
 import { createTreatment } from '../support/createRecords';
 import {
   enterText,
+  expectNoWriteError,
   getButton,
   pickDate,
   pressControl,
@@ -60,6 +61,7 @@ describe('a new treatment', () => {
     await enterText(label, 'a'.repeat(maxLength + 1));
     await pressControl('Save');
     expect(screen.getByRole('alert')).toHaveTextContent(/Remove 1 character/);
+    expectNoWriteError();
     expect(await readTreatments()).toEqual([]);
   });
 

@@ -8,6 +8,7 @@ import { filterKnownWarnings } from './filterKnownWarnings';
 import { advanceTimers } from './interactions';
 
 export { screen, waitFor, within } from '@testing-library/react-native';
+export * from './expectNoWriteError';
 export * from './interactions';
 
 const SAFE_AREA_METRICS = {
