@@ -1,42 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
-import {
-  useCallback,
-  useDeferredValue,
-  useMemo,
-  useSyncExternalStore,
-} from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import type { Database } from '../database/database';
 import type { TableName } from '../domain/model';
-import type { AppStore } from '../store/appStore';
+import type { AppState } from '../store/appStore';
 import { useAppStoreApi } from './useAppStore';
+import { useFocusedAppStore } from './useFocusedAppStore';
 
 /** Returns a number that grows with every write to one of `tableNames`. */
 function getRevision(
-  store: AppStore,
+  { revisions }: AppState,
   tableNames: readonly TableName[],
 ): number {
-  const { revisions } = store.getState();
   return tableNames.reduce((sum, name) => sum + revisions[name], 0);
-}
-
-/** Returns a function that subscribes to the store while the screen is focused, and to its next focus. */
-function useFocusedSubscription(store: AppStore) {
-  const navigation = useNavigation();
-  return useCallback(
-    (onChange: () => void) => {
-      const unsubscribeFromFocus = navigation.addListener('focus', onChange);
-      const unsubscribeFromStore = store.subscribe(() => {
-        if (navigation.isFocused()) {
-          onChange();
-        }
-      });
-      return () => {
-        unsubscribeFromFocus();
-        unsubscribeFromStore();
-      };
-    },
-    [navigation, store],
-  );
 }
 
 /**
@@ -48,19 +22,18 @@ export function useDiaryQuery<Result>(
   tableNames: readonly TableName[],
   runQuery: (database: Database) => Result,
 ): Result {
-  const store = useAppStoreApi();
-  const getResult = useMemo(() => {
+  const selectResult = useMemo(() => {
     let cache: { revision: number; result: Result } | undefined;
-    return () => {
-      const revision = getRevision(store, tableNames);
+    return (state: AppState) => {
+      const revision = getRevision(state, tableNames);
       if (cache?.revision !== revision) {
-        cache = { revision, result: runQuery(store.getState().database) };
+        cache = { revision, result: runQuery(state.database) };
       }
       return cache.result;
     };
-  }, [runQuery, store, tableNames]);
+  }, [runQuery, tableNames]);
 
-  return useSyncExternalStore(useFocusedSubscription(store), getResult);
+  return useFocusedAppStore(selectResult);
 }
 
 /** For a slow query: after a write, the screen is drawn with the previous result before `runQuery` runs again. */
@@ -70,9 +43,7 @@ export function useDeferredDiaryQuery<Result>(
 ): Result {
   const store = useAppStoreApi();
   const revision = useDeferredValue(
-    useSyncExternalStore(useFocusedSubscription(store), () =>
-      getRevision(store, tableNames),
-    ),
+    useFocusedAppStore(state => getRevision(state, tableNames)),
   );
   return useMemo(
     () => runQuery(store.getState().database),

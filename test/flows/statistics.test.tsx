@@ -134,6 +134,41 @@ describe('Statistics', () => {
     await openStatistics(PATTERN_DIARY);
     expect(screen.getByText(PATTERN_SENTENCE)).toBeVisible();
   });
+
+  test('the pattern card follows an entry that was added on another tab', async () => {
+    await openStatistics({
+      ...PATTERN_DIARY,
+      // The week before 26 February has three logged days, and needs four.
+      symptomEntries: PATTERN_DIARY.symptomEntries.filter(
+        ({ date }) => date < '2027-02-22',
+      ),
+    });
+    expect(screen.queryByText(PATTERN_SENTENCE)).toBeNull();
+    await pressControl('Calendar', 'tab');
+    await pressControl('Previous month');
+    await pressControl(/February 22/);
+    await pressControl(/^Anxiety/);
+    await pressControl('Back');
+
+    await pressControl('Statistics', 'tab');
+
+    expect(screen.getByText(PATTERN_SENTENCE)).toBeVisible();
+  });
+
+  test('the phase table follows a period that was started on Today', async () => {
+    await openStatistics({
+      periods,
+      moodEntries: [createMoodEntry({ date: '2027-03-21', kind: 'anger' })],
+    });
+    await pressControl('Today', 'tab');
+    await pressControl('Period started');
+
+    await pressControl('Statistics', 'tab');
+
+    expect(
+      screen.getByLabelText(/^Menstrual\. Average anger: 3\.0\./),
+    ).toBeVisible();
+  });
 });
 
 describe('Your pattern', () => {
