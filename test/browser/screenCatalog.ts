@@ -1,13 +1,11 @@
 import type { Page } from '@playwright/test';
-import type { TFunction } from 'i18next';
+import { createInstance, type TFunction } from 'i18next';
 import { readdirSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { getLocalePreferences } from '../../dev/fakes/fakeDeviceLocale';
 import type { PreviewQuery } from '../../dev/previewQuery';
-import {
-  loadLocalization,
-  type Localization,
-} from '../../src/i18n/localization';
+import { createFormatter, type Formatter } from '../../src/i18n/formatter';
+import { selectLanguage } from '../../src/i18n/languages';
 import { openApp } from './previewPage';
 
 const CATALOG_DIRECTORY = join(__dirname, '../screens');
@@ -18,7 +16,7 @@ export interface ScreenState {
   /** The defaults are the `empty` scenario at 14:05 on 21 March 2027. */
   query?: PreviewQuery;
   /** Navigates from the launch screen. Find controls with `t`, so that the state opens in every locale. */
-  open?(page: Page, t: TFunction, localization: Localization): Promise<unknown>;
+  open?(page: Page, t: TFunction, formatter: Formatter): Promise<unknown>;
   /** Captures all of the scrolling content instead of one screenful. */
   isFullHeight?: boolean;
   /** True when some text, such as a toast's, keeps the language in which the state was opened. */
@@ -47,10 +45,22 @@ export async function openScreenState(
   deviceQuery: PreviewQuery & { locale: string },
 ): Promise<void> {
   const query = { save: false, ...deviceQuery, ...state.query };
-  const localization = await loadLocalization(
-    { language: null, firstWeekday: null, ...query.diary?.settings },
-    getLocalePreferences(query.locale),
+  const { languageTags, region, uses24HourClock } = getLocalePreferences(
+    query.locale,
   );
+  const language =
+    query.diary?.settings?.language ?? selectLanguage(languageTags);
+  // Playwright cannot run the app's loader, which imports JSON without an import attribute.
+  const translation = require(`../../src/i18n/catalogs/${language}.json`);
+  const t = await createInstance().init({
+    lng: language,
+    resources: { [language]: { translation } },
+    interpolation: { escapeValue: false },
+  });
   await openApp(page, query);
-  await state.open?.(page, localization.t, localization);
+  await state.open?.(
+    page,
+    t,
+    createFormatter(`${language}-${region}`, uses24HourClock),
+  );
 }

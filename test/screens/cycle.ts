@@ -155,8 +155,8 @@ export const states: ScreenState[] = [
   {
     name: 'day-moveStart',
     query: createQuery([createPeriod('2027-03-15')]),
-    async open(page, t, localization) {
-      await openDay('2027-03-13')(page, t, localization);
+    async open(page, t, formatter) {
+      await openDay('2027-03-13')(page, t, formatter);
       await pressControl(page, t('periods.actions.markStart'));
     },
   },
