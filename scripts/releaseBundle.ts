@@ -1,8 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { join, relative, resolve, sep } from 'node:path';
-
-const PROJECT_DIRECTORY = join(__dirname, '..');
+import { PROJECT_DIRECTORY } from './projectDirectory';
 
 const HERMES_BINARY_DIRECTORIES: Partial<Record<NodeJS.Platform, string>> = {
   linux: 'linux64-bin',

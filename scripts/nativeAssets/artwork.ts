@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { DOMParser } from '@xmldom/xmldom';
 import { DEFAULT_SETTINGS } from '../../src/domain/model';
 import { blendColors, getColors } from '../../src/theme/colors';
-import { PROJECT_DIRECTORY } from './generatedFiles';
+import { PROJECT_DIRECTORY } from '../projectDirectory';
 
 /** The side of the mark's square view box. */
 export const MARK_SIZE = 24;

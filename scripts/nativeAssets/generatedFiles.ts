@@ -1,7 +1,7 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
+import { PROJECT_DIRECTORY } from '../projectDirectory';
 
-export const PROJECT_DIRECTORY = join(__dirname, '../..');
 export const ANDROID_RESOURCES = 'android/app/src/main/res';
 
 /** File contents by path, relative to the project directory. */

@@ -1,6 +1,5 @@
 import { join } from 'node:path';
-
-const PROJECT_DIRECTORY = join(__dirname, '../..');
+import { PROJECT_DIRECTORY } from '../../scripts/projectDirectory';
 
 /**
  * Builds the preview and serves it. A build loads several times faster than

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { DOMParser, onWarningStopParsing, type Element } from '@xmldom/xmldom';
-import { PROJECT_DIRECTORY } from '../../scripts/nativeAssets/generatedFiles';
+import { PROJECT_DIRECTORY } from '../../scripts/projectDirectory';
 
 export const ANDROID_MAIN = 'android/app/src/main';
 export const KOTLIN_DIRECTORY = `${ANDROID_MAIN}/java/app/ebbnote`;
