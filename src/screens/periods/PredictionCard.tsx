@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
   tiles: { gap: spacing.sm },
   tileRow: { flexDirection: 'row' },
   tile: {
+    minWidth: '45%',
     flexGrow: 1,
     flexShrink: 1,
     justifyContent: 'space-between',
