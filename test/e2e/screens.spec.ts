@@ -63,25 +63,42 @@ async function findProblemsInLayout(
   return problems.map(problem => `${prefix}: ${problem}`);
 }
 
+async function findProblemsInLocales(
+  page: Page,
+  state: ScreenState,
+  listLocaleLayouts: (locale: string) => Layout[],
+): Promise<string[]> {
+  const problems: string[] = [];
+  for (const [index, locale] of locales.entries()) {
+    // Changing the language of the open screen is several times faster than a launch.
+    if (index === 0 || state.keepsLanguage) {
+      await openState(page, state, locale);
+    } else {
+      await changeLocale(page, locale);
+    }
+    for (const layout of listLocaleLayouts(locale)) {
+      problems.push(...(await findProblemsInLayout(page, locale, layout)));
+    }
+  }
+  return problems;
+}
+
 test.describe.configure({ mode: 'parallel' });
+
+// A wider phone has more columns, so its tiles are narrower than at 320 points.
+test('all text fits in the tiles of Today at 375 points', async ({ page }) => {
+  const state: ScreenState = {
+    name: 'today',
+    query: { scenario: 'sixMonths' },
+  };
+  const layout = { viewport: { width: 375, height: 812 }, fontScale: 1 };
+
+  expect(await findProblemsInLocales(page, state, () => [layout])).toEqual([]);
+});
 
 for (const state of listScreenStates()) {
   test(`all text fits in ${state.name}`, async ({ page }) => {
-    const problems: string[] = [];
-
-    for (const [index, locale] of locales.entries()) {
-      // Changing the language of the open screen is several times faster than a launch.
-      if (index === 0 || state.keepsLanguage) {
-        await openState(page, state, locale);
-      } else {
-        await changeLocale(page, locale);
-      }
-      for (const layout of listLayouts(locale)) {
-        problems.push(...(await findProblemsInLayout(page, locale, layout)));
-      }
-    }
-
-    expect(problems).toEqual([]);
+    expect(await findProblemsInLocales(page, state, listLayouts)).toEqual([]);
   });
 
   test(`axe finds no serious violation in ${state.name}`, async ({ page }) => {

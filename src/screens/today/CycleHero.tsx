@@ -17,7 +17,7 @@ const RING_HEIGHT_RATIO = 0.26;
 const MIN_RING_SIZE = 180;
 const MAX_RING_SIZE = 280;
 /** Below this size, times the font scale, the details move from the center to below the ring. */
-const FULL_CENTER_RING_SIZE = 200;
+const FULL_CENTER_RING_SIZE = 210;
 
 interface StatusProps {
   status: CycleStatus;
