@@ -51,6 +51,11 @@ describe('export', () => {
     expect(screen.getByText(/The export didn’t finish/)).toBeOnTheScreen();
   });
 
+  test('a diary with only periods gets the backup hint too', async () => {
+    await renderApp({ scenario: 'threePeriods' });
+    expect(screen.getByText('Keep your diary safe')).toBeOnTheScreen();
+  });
+
   test('a dismissed backup hint stays hidden after a restart', async () => {
     const { restartApp } = await renderApp({
       diary: {

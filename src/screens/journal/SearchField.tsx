@@ -19,7 +19,7 @@ export function SearchField({ value, onChange }: SearchFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
   const colorStyle = {
     backgroundColor: colors.surface,
-    borderColor: isFocused ? colors.accentStrong : colors.border,
+    borderColor: isFocused ? colors.textMuted : colors.border,
   };
   return (
     <View style={[styles.field, colorStyle]}>

@@ -1,7 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -35,15 +34,13 @@ export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>) {
     <Screen title={t('reminders.title')} footer={!isEmpty && addControl}>
       <NotificationBanner />
       {isEmpty ? (
-        <View style={styles.empty}>
-          <EmptyState
-            icon={Bell}
-            title={t('reminders.empty.title')}
-            message={t('reminders.empty.message')}
-          >
-            {addControl}
-          </EmptyState>
-        </View>
+        <EmptyState
+          icon={Bell}
+          title={t('reminders.empty.title')}
+          message={t('reminders.empty.message')}
+        >
+          {addControl}
+        </EmptyState>
       ) : (
         <RowGroup>
           {reminders.map(reminder => (
@@ -62,7 +59,3 @@ export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  empty: { flexGrow: 0.7, justifyContent: 'center' },
-});

@@ -9,6 +9,7 @@ import { SwitchRow } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import type { ReportSpan } from '../../domain/report';
+import type { ScreenProps } from '../../navigation/routes';
 import { LanguageRow } from './LanguageRow';
 import { ReportPreview } from './ReportPreview';
 import { SpanRow } from './SpanRow';
@@ -54,7 +55,7 @@ function ReportForm({ availableSpans }: { availableSpans: ReportSpan[] }) {
   );
 }
 
-export function ReportScreen() {
+export function ReportScreen({ navigation }: ScreenProps<'Report'>) {
   const { t } = useTranslation();
   const availableSpans = useReportSpans();
   return availableSpans.length > 0 ? (
@@ -65,7 +66,12 @@ export function ReportScreen() {
         icon={FileText}
         title={t('report.emptyTitle')}
         message={t('report.emptyMessage')}
-      />
+      >
+        <Button
+          label={t('statistics.empty.action')}
+          onPress={() => navigation.popTo('Tabs', { screen: 'Today' })}
+        />
+      </EmptyState>
     </Screen>
   );
 }

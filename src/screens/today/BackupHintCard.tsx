@@ -4,6 +4,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { getFirstEntryDate } from '../../database/diaryTables';
 import { isBackupHintDue } from '../../domain/backup/backupHint';
+import { applyUtcOffset } from '../../domain/date';
 import { ENTRY_TABLE_NAMES } from '../../domain/model';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useDiaryQuery } from '../../hooks/useDiaryQuery';
@@ -18,8 +19,17 @@ export function BackupHintCard() {
   const settings = useAppStore(state => state.settings);
   const currentDate = useAppStore(state => state.currentDate);
   const firstEntryDate = useDiaryQuery(ENTRY_TABLE_NAMES, getFirstEntryDate);
+  const firstPeriodCreatedAt = useAppStore(
+    state => state.periods[0]?.createdAt,
+  );
+  // A diary that holds only periods counts from the day of entering them, since they are often backdated.
+  const firstRecordDate =
+    firstEntryDate ??
+    (firstPeriodCreatedAt === undefined
+      ? null
+      : applyUtcOffset(firstPeriodCreatedAt, 0).date);
 
-  if (!isBackupHintDue(settings, firstEntryDate, currentDate)) {
+  if (!isBackupHintDue(settings, firstRecordDate, currentDate)) {
     return null;
   }
   return (

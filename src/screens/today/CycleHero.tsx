@@ -57,7 +57,11 @@ function Headline({ status, isCompact }: StatusProps & { isCompact: boolean }) {
     status,
     localization,
   );
-  if (status.daysUntilPeriod !== null && status.daysUntilPeriod > 0) {
+  const hasCountdownHeadline =
+    status.phase !== 'menstrual' &&
+    status.daysUntilPeriod !== null &&
+    status.daysUntilPeriod > 0;
+  if (hasCountdownHeadline) {
     return (
       <View>
         <AppText
@@ -76,11 +80,10 @@ function Headline({ status, isCompact }: StatusProps & { isCompact: boolean }) {
   }
 
   let title: string | null = sentence;
-  if (hasReasonDetail(status)) {
-    title =
-      status.phase === 'unknown'
-        ? getPhaseText(status, localization)
-        : getCycleDayText(status, localization);
+  if (status.phase === 'menstrual') {
+    title = getCycleDayText(status, localization);
+  } else if (hasReasonDetail(status)) {
+    title = getPhaseText(status, localization);
   }
   return (
     <AppText
@@ -102,11 +105,12 @@ function hasReasonDetail({ noPredictionReason }: CycleStatus): boolean {
 
 function Details({ status }: StatusProps) {
   const localization = useLocalization();
-  const hasReason = hasReasonDetail(status);
-  const isCycleDayHeadline = hasReason && status.phase !== 'unknown';
+  // During a period the cycle day is the headline, and the countdown to the next one a detail.
+  const isMenstrual = status.phase === 'menstrual';
   const lines = [
-    hasReason && getCountdownText(status, localization).sentence,
-    !isCycleDayHeadline && getCycleDayText(status, localization),
+    (isMenstrual || hasReasonDetail(status)) &&
+      getCountdownText(status, localization).sentence,
+    !isMenstrual && getCycleDayText(status, localization),
   ].filter(line => typeof line === 'string');
   return (
     <View>
