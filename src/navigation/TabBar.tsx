@@ -123,9 +123,7 @@ const styles = StyleSheet.create({
   },
   tabs: { flex: 1, flexDirection: 'row' },
   tab: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: 48,
+    flex: 1,
     minHeight: 50,
     alignItems: 'center',
     justifyContent: 'center',
