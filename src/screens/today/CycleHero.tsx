@@ -1,5 +1,6 @@
 import Droplet from 'lucide-react-native/icons/droplet';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { CycleRing } from '../../components/CycleRing';
 import { PhaseBadge } from '../../components/PhaseBadge';
@@ -13,7 +14,8 @@ import {
 } from '../../i18n/cycleText';
 import { SCREEN_PADDING, spacing } from '../../theme';
 
-const RING_HEIGHT_RATIO = 0.26;
+/** Of the safe area's height. It leaves room for both mood rows on a 390×844 screen. */
+const RING_HEIGHT_RATIO = 0.287;
 const MIN_RING_SIZE = 180;
 const MAX_RING_SIZE = 280;
 /** Below this size, times the font scale, the details move from the center to below the ring. */
@@ -26,7 +28,9 @@ interface StatusProps {
 function useRingSize(): number {
   const { width, height } = useWindowDimensions();
   const { fontScale } = useTheme();
-  const baseSize = Math.max(height * RING_HEIGHT_RATIO, MIN_RING_SIZE);
+  const insets = useSafeAreaInsets();
+  const safeHeight = height - insets.top - insets.bottom;
+  const baseSize = Math.max(safeHeight * RING_HEIGHT_RATIO, MIN_RING_SIZE);
   return Math.min(
     Math.round(baseSize * Math.max(fontScale, 1)),
     MAX_RING_SIZE,
