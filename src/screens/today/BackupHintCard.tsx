@@ -3,8 +3,10 @@ import Download from 'lucide-react-native/icons/download';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { getFirstEntryDate } from '../../database/diaryTables';
-import { isBackupHintDue } from '../../domain/backup/backupHint';
-import { applyUtcOffset } from '../../domain/date';
+import {
+  getFirstRecordDate,
+  isBackupHintDue,
+} from '../../domain/backup/backupHint';
 import { ENTRY_TABLE_NAMES } from '../../domain/model';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useDiaryQuery } from '../../hooks/useDiaryQuery';
@@ -19,15 +21,9 @@ export function BackupHintCard() {
   const settings = useAppStore(state => state.settings);
   const currentDate = useAppStore(state => state.currentDate);
   const firstEntryDate = useDiaryQuery(ENTRY_TABLE_NAMES, getFirstEntryDate);
-  const firstPeriodCreatedAt = useAppStore(
-    state => state.periods[0]?.createdAt,
+  const firstRecordDate = useAppStore(state =>
+    getFirstRecordDate(firstEntryDate, state.periods),
   );
-  // A diary that holds only periods counts from the day of entering them, since they are often backdated.
-  const firstRecordDate =
-    firstEntryDate ??
-    (firstPeriodCreatedAt === undefined
-      ? null
-      : applyUtcOffset(firstPeriodCreatedAt, 0).date);
 
   if (!isBackupHintDue(settings, firstRecordDate, currentDate)) {
     return null;
