@@ -1,4 +1,5 @@
 import type { Unsubscribe } from '../../platform/unsubscribe';
+import { attemptCleanup } from '../../services/attemptCleanup';
 import {
   findBackgroundPhotoUri,
   removeUnusedBackgroundPhotos,
@@ -17,7 +18,7 @@ export function startBackgroundPhotoEffect(store: AppStore): Unsubscribe {
     if (path === store.getState().settings.backgroundUri) {
       store.setState({ backgroundPhotoUri: uri });
       // The next launch repeats a failed removal.
-      await removeUnusedBackgroundPhotos(fileSystem, path).catch(() => {});
+      await attemptCleanup(removeUnusedBackgroundPhotos(fileSystem, path));
     }
   }
 

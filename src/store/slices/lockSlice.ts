@@ -4,6 +4,7 @@ import type {
   EnrollmentResult,
 } from '../../platform/authenticator';
 import { withForegroundTimeout } from '../../platform/timeout';
+import { attemptCleanup } from '../../services/attemptCleanup';
 import type { SliceCreator } from './sliceCreator';
 import type { ToastSlice } from './toastSlice';
 
@@ -59,7 +60,7 @@ export const createLockSlice: SliceCreator<LockSlice, ToastSlice> = (
   function disableAppLock(): void {
     get().updateSettings({ appLockEnabled: false });
     // A leftover secret is harmless: the next enrollment replaces it.
-    authenticator.removeSecret().catch(() => {});
+    attemptCleanup(authenticator.removeSecret());
   }
 
   function disableUnavailableLock(): void {
