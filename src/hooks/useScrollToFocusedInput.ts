@@ -2,6 +2,7 @@ import { useEffect, useRef, type RefObject } from 'react';
 import {
   Keyboard,
   TextInput,
+  type HostInstance,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
   type ScrollView,
@@ -12,6 +13,21 @@ import { useAccessibilityState } from './useAccessibilityState';
 /** Leaves room for the character count and the error under a field. */
 const BOTTOM_MARGIN = spacing.huge;
 
+interface VerticalBounds {
+  top: number;
+  bottom: number;
+}
+
+/** Does nothing without a `view`. */
+function measureBounds(
+  view: HostInstance | null | undefined,
+  onMeasured: (bounds: VerticalBounds) => void,
+): void {
+  view?.measureInWindow((_x, top, _width, height) =>
+    onMeasured({ top, bottom: top + height }),
+  );
+}
+
 /**
  * Returns props for a scroll view that shrinks when the keyboard opens.
  * iOS does not bring the focused input back into view by itself.
@@ -21,29 +37,26 @@ export function useScrollToFocusedInput(ref: RefObject<ScrollView | null>) {
   const { isReduceMotionEnabled } = useAccessibilityState();
 
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      ref.current
-        ?.getNativeScrollRef()
-        ?.measureInWindow((_x, viewportTop, _width, viewportHeight) => {
-          TextInput.State.currentlyFocusedInput()?.measureInWindow(
-            (_inputX, inputTop, _inputWidth, inputHeight) => {
-              const overflow =
-                inputTop +
-                inputHeight +
-                BOTTOM_MARGIN -
-                (viewportTop + viewportHeight);
-              if (viewportHeight > 0 && overflow > 0) {
-                ref.current?.scrollTo({
-                  animated: !isReduceMotionEnabled,
-                  y:
-                    offsetRef.current +
-                    Math.min(overflow, inputTop - viewportTop),
-                });
-              }
-            },
-          );
+    function scrollToInput(
+      viewport: VerticalBounds,
+      input: VerticalBounds,
+    ): void {
+      const overflow = input.bottom + BOTTOM_MARGIN - viewport.bottom;
+      if (viewport.bottom > viewport.top && overflow > 0) {
+        ref.current?.scrollTo({
+          animated: !isReduceMotionEnabled,
+          y: offsetRef.current + Math.min(overflow, input.top - viewport.top),
         });
-    });
+      }
+    }
+
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      measureBounds(ref.current?.getNativeScrollRef(), viewport =>
+        measureBounds(TextInput.State.currentlyFocusedInput(), input =>
+          scrollToInput(viewport, input),
+        ),
+      ),
+    );
     return () => subscription.remove();
   }, [isReduceMotionEnabled, ref]);
 
