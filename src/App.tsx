@@ -17,12 +17,13 @@ interface AppProps {
 }
 
 export function App({ adapters, initialSafeAreaMetrics }: AppProps) {
-  const { launch, retryLaunch, checkDatabase } = useAppLaunch(adapters);
+  const { launch, retryLaunch, failLaunch, checkDatabase } =
+    useAppLaunch(adapters);
   return (
     <SafeAreaProvider initialMetrics={initialSafeAreaMetrics}>
       <AdaptersContext value={adapters}>
         {launch.status === 'ready' && (
-          <StoreProvider store={launch.store}>
+          <StoreProvider store={launch.store} onEffectError={failLaunch}>
             <LockGate>
               <ErrorBoundary onError={() => checkDatabase(launch.store)}>
                 <RootNavigator />

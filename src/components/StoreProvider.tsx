@@ -26,17 +26,30 @@ function selectContextValues({
   };
 }
 
+interface StoreProviderProps {
+  store: AppStore;
+  /** Must unmount the provider, because the app does not lock without its effects. */
+  onEffectError(error: unknown): void;
+}
+
 /** Provides the store, runs its effects, and passes the design system the state that it depends on. */
 export function StoreProvider({
   store,
+  onEffectError,
   children,
-}: PropsWithChildren<{ store: AppStore }>) {
+}: PropsWithChildren<StoreProviderProps>) {
   const { playCue, isLocked, backgroundPhotoUri, ...appearance } = useStore(
     store,
     useShallow(selectContextValues),
   );
 
-  useEffect(() => startEffects(store), [store]);
+  useEffect(() => {
+    try {
+      return startEffects(store);
+    } catch (error) {
+      onEffectError(error);
+    }
+  }, [onEffectError, store]);
 
   return (
     <AppStoreContext value={store}>

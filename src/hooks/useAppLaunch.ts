@@ -39,6 +39,11 @@ export function useAppLaunch(adapters: PlatformAdapters) {
     async () => setLaunch(await launchApp(adapters)),
     [adapters],
   );
+  const failLaunch = useCallback(
+    async (error: unknown) =>
+      setLaunch(await createFailedLaunch(adapters, error)),
+    [adapters],
+  );
 
   useEffect(() => {
     startLaunch();
@@ -49,9 +54,9 @@ export function useAppLaunch(adapters: PlatformAdapters) {
     try {
       store.getState().database.checkIntegrity();
     } catch (error) {
-      setLaunch(await createFailedLaunch(adapters, error));
+      await failLaunch(error);
     }
   }
 
-  return { launch, retryLaunch: startLaunch, checkDatabase };
+  return { launch, retryLaunch: startLaunch, failLaunch, checkDatabase };
 }

@@ -204,19 +204,24 @@ test('system settings that do not open are reported', async () => {
 
 test.each([
   ['deviceLocale.getPreferences', throwError],
+  ['accessibility.getState', throwError],
+  ['accessibility.subscribe', throwError],
   ['privacyCover.setEnabled', throwError],
   ['clock.getTimeZone', () => 'GMT+05:30'],
 ])('the diary opens despite a failure of %s', async (path, implementation) => {
   await expectMoodCanBeLogged(await renderWithFailure(path, implementation));
 });
 
-test.each(['sqlDriver.openDatabase', 'clock.getInstant'])(
-  'an exception from %s at launch shows the recovery screen',
-  async path => {
-    await renderWithFailure(path, throwError);
-    expect(screen.getByText(RECOVERY_TITLE)).toBeOnTheScreen();
-  },
-);
+test.each([
+  'sqlDriver.openDatabase',
+  'clock.getInstant',
+  'clock.getTimeZone',
+  'appLifecycle.getState',
+  'appLifecycle.subscribe',
+])('an exception from %s at launch shows the recovery screen', async path => {
+  await renderWithFailure(path, throwError);
+  expect(screen.getByText(RECOVERY_TITLE)).toBeOnTheScreen();
+});
 
 describe('a full disk', () => {
   test.each([

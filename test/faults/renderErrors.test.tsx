@@ -32,6 +32,15 @@ describe('a render error', () => {
     await expectMoodCanBeLogged(app);
   });
 
+  test('from the link subscription shows the error screen', async () => {
+    await renderApp({
+      beforeLaunch({ links }) {
+        links.subscribe = throwError;
+      },
+    });
+    expect(screen.getByText(RENDER_ERROR_TITLE)).toBeOnTheScreen();
+  });
+
   test('on the lock screen does not unlock the diary', async () => {
     await renderApp({
       diary: { settings: { appLockEnabled: true } },

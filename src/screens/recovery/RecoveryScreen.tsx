@@ -14,26 +14,28 @@ import { LinkRow } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { NewerSchemaError } from '../../database/migrations';
+import { EffectStartError } from '../../store/effects';
 import { spacing } from '../../theme';
 import { FileProgress } from '../backup/FileProgress';
 import { RecoveryPreview } from './RecoveryPreview';
 import { useRecovery } from './useRecovery';
 
 interface RecoveryScreenProps {
-  /** The error that `initializeApp` rejected with. */
+  /** The error that ended the launch. */
   error: unknown;
   /** Runs `initializeApp` again, and resolves once that has succeeded or failed. */
   onRetry(): Promise<void>;
 }
 
-/** Renders without a store or a navigator, because the database did not open. */
+/** Renders without a store or a navigator, because the launch failed. */
 export function RecoveryScreen({ error, onRetry }: RecoveryScreenProps) {
   const { t } = useTranslation();
   const recovery = useRecovery(onRetry);
   const [isConfirmingFreshStart, setIsConfirmingFreshStart] = useState(false);
   const { fileState } = recovery;
-  // Such a diary is intact, so nothing that would replace it is offered.
   const isNewerSchema = error instanceof NewerSchemaError;
+  // Nothing that would replace an intact diary is offered.
+  const isDiaryIntact = isNewerSchema || error instanceof EffectStartError;
 
   if (fileState.status === 'loaded' && fileState.file.source === 'backup') {
     return (
@@ -77,12 +79,18 @@ export function RecoveryScreen({ error, onRetry }: RecoveryScreenProps) {
             message={t('recovery.newer.message')}
           />
         ) : (
+          <EmptyState
+            icon={FileExclamationPoint}
+            title={t('recovery.title')}
+            message={
+              isDiaryIntact
+                ? t('shell.renderError.message')
+                : t('recovery.message')
+            }
+          />
+        )}
+        {!isDiaryIntact && (
           <>
-            <EmptyState
-              icon={FileExclamationPoint}
-              title={t('recovery.title')}
-              message={t('recovery.message')}
-            />
             <RowGroup title={t('recovery.optionsTitle')}>
               <LinkRow
                 icon={Upload}

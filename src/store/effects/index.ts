@@ -18,8 +18,21 @@ const EFFECTS = [
   startSharedFileEffect,
 ];
 
-/** Starts the subscriptions that run for as long as the app is mounted. */
+/** An adapter threw while an effect started. The database is not the cause. */
+export class EffectStartError extends Error {}
+
+/**
+ * Starts the subscriptions that run for as long as the app is mounted.
+ * If one throws, it stops the earlier ones and throws an `EffectStartError`.
+ */
 export function startEffects(store: AppStore): Unsubscribe {
-  const subscriptions = EFFECTS.map(startEffect => startEffect(store));
-  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  const subscriptions: Unsubscribe[] = [];
+  const stopEffects = () => subscriptions.forEach(unsubscribe => unsubscribe());
+  try {
+    EFFECTS.forEach(startEffect => subscriptions.push(startEffect(store)));
+  } catch (error) {
+    stopEffects();
+    throw new EffectStartError(`An effect failed to start: ${String(error)}`);
+  }
+  return stopEffects;
 }
