@@ -12,11 +12,7 @@ export function useAttemptWrite(): (write: () => void) => void {
       try {
         write();
       } catch {
-        const { showToast, localization } = store.getState();
-        showToast({
-          message: localization.t('common.saveFailed'),
-          tone: 'error',
-        });
+        store.getState().showSaveFailure();
       }
     },
     [store],

@@ -89,6 +89,14 @@ describe('at launch', () => {
     expect((await readDiary()).settings.appLockEnabled).toBe(false);
   });
 
+  test('a failure to turn the lock off after a removed passcode is reported', async () => {
+    const { adapters, authenticator } = await launchApp('cancelled');
+    authenticator.result = 'unavailable';
+    adapters.disk.isFull = true;
+    await pressControl('Unlock');
+    expect(screen.getByText(/That wasn’t saved/)).toBeOnTheScreen();
+  });
+
   test('crisis lines can be called while locked', async () => {
     const { adapters } = await launchApp('cancelled');
     await pressControl('Get help');

@@ -64,15 +64,12 @@ export const createLockSlice: SliceCreator<LockSlice, ToastSlice> = (
   }
 
   function disableUnavailableLock(): void {
-    const { showToast, localization } = get();
+    const { showToast, showSaveFailure, localization } = get();
     try {
       disableAppLock();
       showToast({ message: localization.t('lock.turnedOffByDevice') });
     } catch {
-      showToast({
-        message: localization.t('common.saveFailed'),
-        tone: 'error',
-      });
+      showSaveFailure();
     }
   }
 

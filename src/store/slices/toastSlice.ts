@@ -17,11 +17,18 @@ export interface ToastSlice {
   toast: Toast | null;
   /** Replaces the visible toast. */
   showToast(toast: Toast): void;
+  /** Reports a write that threw. */
+  showSaveFailure(): void;
   hideToast(): void;
 }
 
-export const createToastSlice: SliceCreator<ToastSlice> = set => ({
+export const createToastSlice: SliceCreator<ToastSlice> = (set, get) => ({
   toast: null,
   showToast: toast => set({ toast }),
+  showSaveFailure: () =>
+    get().showToast({
+      message: get().localization.t('common.saveFailed'),
+      tone: 'error',
+    }),
   hideToast: () => set({ toast: null }),
 });
