@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { DEFAULT_REMINDER_DRAFT } from '../../domain/reminder';
 import { useAppStore, useAppStoreApi } from '../../hooks/useAppStore';
 import { useAttemptWrite } from '../../hooks/useAttemptWrite';
+import { useCheckInSetting } from '../../hooks/useCheckInSetting';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 
@@ -12,8 +13,8 @@ import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 export function CheckInOffer() {
   const { t, formatTime } = useLocalization();
   const navigation = useNavigation();
-  const { updateSettings, saveReminder, showToast } =
-    useAppStoreApi().getState();
+  const { setCheckInEnabled, saveReminder } = useAppStoreApi().getState();
+  const { reportMissingReminder } = useCheckInSetting();
   const attemptWrite = useAttemptWrite();
   const attemptUpdateSettings = useUpdateSettings();
   const isAnswered = useAppStore(
@@ -22,22 +23,13 @@ export function CheckInOffer() {
 
   function reportReminderState(isEnabled: boolean): void {
     if (!isEnabled) {
-      showToast({
-        tone: 'error',
-        message: t('checkIn.offer.reminderOff'),
-        actions: [
-          {
-            label: t('checkIn.offer.openReminders'),
-            onPress: () => navigation.navigate('Reminders'),
-          },
-        ],
-      });
+      reportMissingReminder();
     }
   }
 
   function startCheckIn(hasReminder: boolean): void {
     attemptWrite(() => {
-      updateSettings({ checkInEnabled: true, checkInOfferDismissed: true });
+      setCheckInEnabled(true);
       navigation.navigate('CheckIn');
       if (hasReminder) {
         const message = t('checkIn.offer.reminderMessage');
