@@ -194,6 +194,23 @@ describe('the sheet for the last three periods', () => {
   });
 });
 
+test.each([
+  ['irregular', createPeriods([70, 28])],
+  [
+    'excluded',
+    THREE_PERIODS.with(0, { ...THREE_PERIODS[0], cycleReview: 'excluded' }),
+  ],
+])(
+  'with three periods and an %s cycle, the prompt opens Periods',
+  async (_status, periods) => {
+    await renderWithPeriods(periods);
+
+    await pressTopmostControl('Review your periods');
+
+    expect(screen.getByRole('heading', { name: 'Periods' })).toBeOnTheScreen();
+  },
+);
+
 describe('the question about a 56-day cycle', () => {
   test('restores the 28-day prediction when the cycle is excluded', async () => {
     await renderWithPeriods(LONG_CYCLE_PERIODS);
