@@ -3,7 +3,10 @@ import { createUnknownFormatError, ImportError } from '../import/importError';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 const MAX_IMPORT_MEGABYTES = 50;
-/** Holds 250,000 entries with full-length notes, and stays under Hermes's longest string. */
+/**
+ * An export has no size limit, and decades of long notes exceed `MAX_IMPORT_MEGABYTES`.
+ * This value stays under Hermes's longest string.
+ */
 const MAX_BACKUP_MEGABYTES = 250;
 
 export const BACKUP_FILE_PREFIX = 'ebbnote-backup';

@@ -52,6 +52,16 @@ test('a backup may exceed 50 MB', async () => {
   expect(await readText()).toBe('text');
 });
 
+test('a backup over 250 MB is refused', async () => {
+  const { readText } = await pickDocument({
+    name: 'ebbnote-backup-2027-03-21.json',
+    byteCount: 250 * MEGABYTE + 1,
+  });
+  await expect(readText()).rejects.toMatchObject({
+    problem: { code: 'fileTooLarge', maxMegabytes: 250 },
+  });
+});
+
 test.each([
   ['archive', { name: 'ClueData.ZIP' }],
   ['empty', { content: '' }],
