@@ -86,15 +86,21 @@ async function findProblemsInLocales(
 test.describe.configure({ mode: 'parallel' });
 
 // A wider phone has more columns, so its tiles are narrower than at 320 points.
-test('all text fits in the tiles of Today at 375 points', async ({ page }) => {
-  const state: ScreenState = {
-    name: 'today',
-    query: { scenario: 'sixMonths' },
-  };
-  const layout = { viewport: { width: 375, height: 812 }, fontScale: 1 };
+for (const width of [360, 375]) {
+  test(`all text fits in the tiles of Today at ${width} points`, async ({
+    page,
+  }) => {
+    const state: ScreenState = {
+      name: 'today',
+      query: { scenario: 'sixMonths' },
+    };
+    const layout = { viewport: { width, height: 812 }, fontScale: 1 };
 
-  expect(await findProblemsInLocales(page, state, () => [layout])).toEqual([]);
-});
+    expect(await findProblemsInLocales(page, state, () => [layout])).toEqual(
+      [],
+    );
+  });
+}
 
 for (const state of listScreenStates()) {
   test(`all text fits in ${state.name}`, async ({ page }) => {
