@@ -1,6 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 import { MIN_TOUCH_SIZE } from '../../src/theme/metrics';
 import { openApp, pressControl } from '../browser/previewPage';
+import { listScreenStates, openScreenState } from '../browser/screenCatalog';
 
 async function openSheet(page: Page): Promise<void> {
   await openApp(page, { reduceMotion: true });
@@ -24,6 +25,21 @@ test('a tap on the backdrop closes a sheet', async ({ page }) => {
   await page.mouse.click(20, 20);
 
   await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('the sheet for the last three periods shows an error while its field is scrolled away', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const state = listScreenStates().find(
+    ({ name }) => name === 'cycle-sheet-recentPeriodsError',
+  )!;
+  await openScreenState(page, state, { locale: 'en-GB', reduceMotion: true });
+
+  await page.getByText('Your last three periods').scrollIntoViewIfNeeded();
+
+  await expect(page.getByText(/This overlaps/)).not.toBeInViewport();
+  await expect(page.getByRole('alert').last()).toBeInViewport({ ratio: 1 });
 });
 
 test('a calendar day is a full touch target at 320 points', async ({

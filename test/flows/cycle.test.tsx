@@ -187,10 +187,25 @@ describe('the sheet for the last three periods', () => {
     await pickDate('Period 2 start', '2027-02-27');
     await pressTopmostControl('Save');
 
-    expect(screen.getByRole('alert')).toHaveTextContent(
-      /overlaps the period that started on February 26/,
-    );
+    expect(
+      screen.getByRole('alert', {
+        name: /overlaps the period that started on February 26/,
+      }),
+    ).toBeOnTheScreen();
     expect(await listPeriods()).toEqual([]);
+  });
+
+  test('names the invalid field above the Save button', async () => {
+    await renderWithPeriods([]);
+
+    await pressTopmostControl('Log your period to see phases');
+    await pickDate('Period 3 start', '2027-01-10');
+    await pickDate('Period 3 end', '2027-01-09');
+    await pressTopmostControl('Save');
+
+    expect(screen.getAllByRole('alert').at(-1)).toHaveTextContent(
+      'Check “Period 3 end”.',
+    );
   });
 });
 

@@ -102,8 +102,10 @@ export const states: ScreenState[] = [
     query: createQuery([createPeriod('2027-02-26')]),
     async open(page, t) {
       await pressControl(page, t('periods.today.logMore'));
-      const label = t('periods.recentSheet.startLabel', { number: 2 });
-      await pickDate(page, label, '2027-02-27');
+      const getLabel = (number: number) =>
+        t('periods.recentSheet.startLabel', { number });
+      await pickDate(page, getLabel(2), '2027-01-30');
+      await pickDate(page, getLabel(3), '2027-02-27');
       await pressControl(page, t('common.actions.save'));
     },
   },

@@ -54,35 +54,37 @@ export function RecentPeriodsSheet({
           description={t('periods.recentSheet.logged')}
         />
       ))}
-      {form.rows.map(({ number, draft, error, changeDraft, changeStart }) => (
-        <Fragment key={number}>
-          <DateField
-            label={t('periods.recentSheet.startLabel', { number })}
-            value={draft?.startDate ?? form.initialPickerDate}
-            isEmpty={!draft}
-            maximumDate={form.currentDate}
-            error={getFieldError(error, 'startDate')}
-            onChange={changeStart}
-          />
-          {draft && (
-            <>
-              <PeriodEndField
-                label={t('periods.recentSheet.endLabel', { number })}
-                draft={draft}
-                error={getFieldError(error, 'endDate')}
-                onChange={endDate => changeDraft({ ...draft, endDate })}
-              />
-              <Button
-                variant="plain"
-                shape="pill"
-                label={t('periods.recentSheet.skip', { number })}
-                onPress={() => changeDraft(undefined)}
-              />
-              <Divider />
-            </>
-          )}
-        </Fragment>
-      ))}
+      {form.rows.map(
+        ({ number, draft, labels, error, changeDraft, changeStart }) => (
+          <Fragment key={number}>
+            <DateField
+              label={labels.startDate}
+              value={draft?.startDate ?? form.initialPickerDate}
+              isEmpty={!draft}
+              maximumDate={form.currentDate}
+              error={getFieldError(error, 'startDate')}
+              onChange={changeStart}
+            />
+            {draft && (
+              <>
+                <PeriodEndField
+                  label={labels.endDate}
+                  draft={draft}
+                  error={getFieldError(error, 'endDate')}
+                  onChange={endDate => changeDraft({ ...draft, endDate })}
+                />
+                <Button
+                  variant="plain"
+                  shape="pill"
+                  label={t('periods.recentSheet.skip', { number })}
+                  onPress={() => changeDraft(undefined)}
+                />
+                <Divider />
+              </>
+            )}
+          </Fragment>
+        ),
+      )}
     </BottomSheet>
   );
 }

@@ -5,7 +5,6 @@ import { addDays, type LocalDate } from '../../domain/date';
 import type { PeriodDates } from '../../domain/model';
 import { useAppStore } from '../../hooks/useAppStore';
 import {
-  getFieldError,
   usePeriodWrites,
   type PeriodSaveError,
 } from '../../hooks/usePeriodWrites';
@@ -52,10 +51,26 @@ export function useRecentPeriodsForm(onSaved: () => void) {
     return {
       number,
       draft,
+      labels: {
+        startDate: t('periods.recentSheet.startLabel', { number }),
+        endDate: t('periods.recentSheet.endLabel', { number }),
+      },
       error: hasError ? error : null,
       changeDraft,
       changeStart,
     };
+  }
+
+  const rows = rowNumbers.map(createRow);
+
+  /** For a field's error it names the field, which may be scrolled out of view. */
+  function getFormErrorMessage(): string | undefined {
+    const invalidRow = rows.find(row => row.error);
+    return invalidRow && error?.problem
+      ? t('periods.recentSheet.checkField', {
+          label: invalidRow.labels[error.problem.field],
+        })
+      : error?.message;
   }
 
   function saveDrafts(): void {
@@ -74,12 +89,12 @@ export function useRecentPeriodsForm(onSaved: () => void) {
 
   return {
     loggedPeriods: periods.slice(-REQUIRED_PERIOD_COUNT),
-    rows: rowNumbers.map(createRow),
+    rows,
     currentDate,
     initialPickerDate: earliestStartDate
       ? addDays(earliestStartDate, -TYPICAL_CYCLE_LENGTH)
       : currentDate,
-    formErrorMessage: getFieldError(error),
+    formErrorMessage: getFormErrorMessage(),
     saveDrafts,
   };
 }
