@@ -1,3 +1,4 @@
+import { isHiddenFromAccessibility } from '@testing-library/react-native';
 import { createDayNote, createMoodEntry } from '../support/createEntries';
 import {
   getButton,
@@ -52,6 +53,25 @@ test('the preview shows the notes that would be shared', async () => {
   await pressControl('Include notes', 'switch');
   await pressControl('Next part');
   expect(screen.getByText('private day note')).toBeOnTheScreen();
+});
+
+describe('with a screen reader, a day grid', () => {
+  test('names the dates of the period', async () => {
+    await renderReport();
+    await pressControl('Next part');
+    expect(
+      screen.getByRole('img', { name: 'Period: February 26 – March 2' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('skips the rows of day numbers', async () => {
+    await renderReport();
+    await pressControl('Next part');
+    const label = screen.getByText('Cycle day', {
+      includeHiddenElements: true,
+    });
+    expect(isHiddenFromAccessibility(label)).toBe(true);
+  });
 });
 
 test('cycles before the first entry are not chosen by default', async () => {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View, type ViewProps } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { useTheme } from '../../hooks/useTheme';
 import { getCellColors } from '../../services/report/cellColors';
@@ -38,13 +38,12 @@ export function PreviewCell({ cell }: { cell: GridCell }) {
   );
 }
 
-function PreviewRow({
-  row,
-  scrollX,
-}: {
+interface PreviewRowProps extends Pick<GridBlock, 'describeRow'> {
   row: GridRow;
   scrollX: Animated.Value;
-}) {
+}
+
+function PreviewRow({ row, describeRow, scrollX }: PreviewRowProps) {
   const { colors, fontScale, hasLargeText } = useTheme();
   // Labels stay in view while the days scroll, unless large text would make them cover the days.
   const labelStyle = !hasLargeText && [
@@ -61,8 +60,13 @@ function PreviewRow({
       </Animated.View>
     );
   }
+  // The other rows' descriptions name their dates, so an axis adds nothing.
+  const accessibilityProps: ViewProps =
+    kind === 'axis'
+      ? { 'aria-hidden': true }
+      : { accessible: true, role: 'img', 'aria-label': describeRow(row) };
   return (
-    <View accessible style={styles.row}>
+    <View {...accessibilityProps} style={styles.row}>
       <Animated.View
         style={[labelStyle, styles.label, { width: getLabelWidth(fontScale) }]}
       >
@@ -127,7 +131,10 @@ export function PreviewGrid({ grid }: { grid: GridBlock }) {
       )}
     >
       <View style={styles.rows}>
-        <View style={[styles.row, { marginLeft: getLabelWidth(fontScale) }]}>
+        <View
+          aria-hidden
+          style={[styles.row, { marginLeft: getLabelWidth(fontScale) }]}
+        >
           {bands.map(({ label, width }, index) => (
             <AppText
               key={index}
@@ -144,7 +151,12 @@ export function PreviewGrid({ grid }: { grid: GridBlock }) {
           ))}
         </View>
         {grid.rows.map((row, index) => (
-          <PreviewRow key={index} row={row} scrollX={scrollX} />
+          <PreviewRow
+            key={index}
+            row={row}
+            describeRow={grid.describeRow}
+            scrollX={scrollX}
+          />
         ))}
       </View>
     </Animated.ScrollView>

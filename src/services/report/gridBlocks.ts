@@ -20,6 +20,7 @@ import {
 import { formatDateRange } from '../../i18n/dateRangeText';
 import type { Localization } from '../../i18n/localization';
 import { getItemName } from '../../i18n/patternText';
+import { describeGridRow } from './describeGridRow';
 import type { GridBlock, GridCell, GridRow } from './reportDocument';
 import { formatMean, toIntensity } from './reportText';
 
@@ -90,6 +91,7 @@ function createValueRow(
           RESULT_MARKS[result.classification],
         ]
       : [],
+    classification: result?.classification,
   };
 }
 
@@ -219,6 +221,8 @@ export function createGridBlocks(
           cells: sliceSpan(row.cells, run),
           results: hasResults ? row.results : [],
         })),
+        describeRow: row =>
+          describeGridRow(localization, row, sliceSpan(dates, run)),
       };
     });
 }

@@ -137,6 +137,42 @@ describe('grid', () => {
     ]);
   });
 
+  test('describes a row by its result and its runs of equal days', async () => {
+    const { details } = await createDocument(PATTERN_DIARY);
+    const [grid] = listBlocks(details[0], 'grid');
+    expect(
+      grid.describeRow(findRow(details[0], 'Headache')).split('\n'),
+    ).toEqual([
+      'Headache',
+      'Higher, then low again',
+      'Average, week before: 3.0',
+      'Average, days 4–10: 0.0',
+      'January 22 – January 28: 3',
+      'January 29 – January 31: Not logged',
+      'February 1 – February 7: 0',
+      'February 8 – February 18: Not logged',
+      'February 19 – February 25: 3',
+    ]);
+  });
+
+  test('describes the second grid of a long cycle by its own dates', async () => {
+    const { details } = await createDocument({
+      periods: createPeriods([60]),
+      symptomEntries: ['2026-12-28', '2027-02-20'].map(date =>
+        createSymptomEntry({ date, severity: 'severe' }),
+      ),
+    });
+    const [, { rows, describeRow }] = listBlocks(details[0], 'grid');
+    expect(
+      describeRow(rows.find(({ label }) => label === 'Headache')).split('\n'),
+    ).toEqual([
+      'Headache',
+      'January 24 – February 19: Not logged',
+      'February 20: 3',
+      'February 21 – February 25: Not logged',
+    ]);
+  });
+
   test('marks the period days', async () => {
     const { details } = await createDocument(PATTERN_DIARY);
     expect(listMarkedDays(details[0], 'Period')).toEqual([

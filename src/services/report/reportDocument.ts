@@ -1,4 +1,5 @@
 import type { Language } from '../../domain/model';
+import type { WindowClassification } from '../../domain/pattern';
 
 // The report as localized text and layout blocks. The preview and the PDF both draw it,
 // so they cannot differ in content. All text is unescaped.
@@ -45,6 +46,8 @@ export interface GridRow {
   cells: GridCell[];
   /** Up to one for each of the grid's `resultColumnCount` columns, after the days. */
   results: string[];
+  /** What the mark in `results` stands for. */
+  classification?: WindowClassification;
 }
 
 export interface GridBlock {
@@ -55,6 +58,8 @@ export interface GridBlock {
   bands: { label: string; dayCount: number }[];
   resultLabel: string;
   rows: GridRow[];
+  /** Returns one of `rows` in words. It is a function because only the visible part of the preview needs it. */
+  describeRow(row: GridRow): string;
 }
 
 export type ReportBlock =
