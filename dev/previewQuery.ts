@@ -10,8 +10,13 @@ const numberSchema = v.pipe(v.string(), v.transform(Number), v.number());
 
 const querySchema = v.partial(
   v.object({
-    /** Replaces the saved data. `fresh` is a new install, and `corrupt` is a database that does not open. */
-    scenario: v.picklist([...SCENARIO_NAMES, 'fresh', 'corrupt']),
+    /** Replaces the saved data. `fresh` is a new install, and `corrupt` and `newerSchema` are databases that do not open. */
+    scenario: v.picklist([
+      ...SCENARIO_NAMES,
+      'fresh',
+      'corrupt',
+      'newerSchema',
+    ]),
     seed: numberSchema,
     /** JSON: tables and settings that replace those of the scenario. */
     diary: v.pipe(

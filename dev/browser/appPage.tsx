@@ -1,4 +1,6 @@
 import { App } from '../../src/App';
+import { DATABASE_FILE_NAME } from '../../src/database/database';
+import { SCHEMA_VERSION } from '../../src/database/migrations';
 import type { FakeAdapters } from '../fakes/fakeAdapters';
 import { DATABASE_PATH } from '../fakes/sqlJsDriver';
 import type { PreviewHandle } from '../previewHandle';
@@ -24,6 +26,10 @@ async function loadData(
     await restoreDevice(adapters);
   } else if (scenario === 'corrupt') {
     adapters.disk.writeFile(DATABASE_PATH, 'This file is not a database.');
+  } else if (scenario === 'newerSchema') {
+    const connection = adapters.sqlDriver.openDatabase(DATABASE_FILE_NAME);
+    connection.execute(`PRAGMA user_version = ${SCHEMA_VERSION + 1}`);
+    connection.close();
   } else if (scenario !== 'fresh') {
     const diary = createDiary(
       overrides,

@@ -12,6 +12,7 @@ const SCENARIO_LABELS: Record<Scenario, string> = {
   oneYear: 'One year',
   tenYears: 'Ten years',
   corrupt: 'Damaged file',
+  newerSchema: 'Newer version',
 };
 
 export function ScenarioSection({ phone }: SectionProps) {

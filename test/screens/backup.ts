@@ -40,6 +40,14 @@ async function previewFile(
   await pickFile(page, t('backup.import.chooseFile'), text);
 }
 
+/** Keeps a picked file at the progress screen. */
+async function suspendFileReads(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    window.ebbnotePreview.adapters.fileSystem.readTextFile = () =>
+      new Promise(() => {});
+  });
+}
+
 function createPreviewState(
   name: string,
   scenario: 'empty' | 'sixMonths',
@@ -68,6 +76,13 @@ export const states: ScreenState[] = [
     name: 'import',
     query: { scenario: 'empty' },
     open: (page, t) => openFromSettings(page, t, t('settings.import')),
+  },
+  {
+    name: 'fileProgress',
+    async open(page, t) {
+      await suspendFileReads(page);
+      await previewFile(page, t, BACKUP);
+    },
   },
   createPreviewState('floPreview', 'empty', readFixture('import/flo.json')),
   createPreviewState(
@@ -98,6 +113,20 @@ export const states: ScreenState[] = [
     },
   },
   { name: 'recovery', keepsLanguage: true, query: { scenario: 'corrupt' } },
+  {
+    name: 'recoveryNewerSchema',
+    keepsLanguage: true,
+    query: { scenario: 'newerSchema' },
+  },
+  {
+    name: 'recoveryFileProgress',
+    keepsLanguage: true,
+    query: { scenario: 'corrupt' },
+    async open(page, t) {
+      await suspendFileReads(page);
+      await pickFile(page, t('recovery.restore.label'), BACKUP);
+    },
+  },
   {
     name: 'recoveryFreshStart',
     keepsLanguage: true,

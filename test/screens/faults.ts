@@ -13,6 +13,16 @@ const QUERY = {
 
 export const states: ScreenState[] = [
   {
+    name: 'renderError',
+    async open(page, t) {
+      await page.evaluate(() => {
+        window.ebbnotePreview.adapters.sqlDriver.failurePattern = /^SELECT/;
+      });
+      await pressControl(page, t('calendar.title'), 'tab');
+      await page.getByText(t('shell.renderError.title')).waitFor();
+    },
+  },
+  {
     name: 'unbrokenTextInDayDetail',
     query: QUERY,
     isFullHeight: true,

@@ -16,31 +16,34 @@ export function FileProgress({ fileName, progress }: FileProgressProps) {
   const { colors } = useTheme();
   const percent = Math.round(progress * 100);
   return (
-    <EmptyState
-      icon={FileSearch}
-      title={t('backup.import.checking')}
-      message={fileName}
-    >
-      <View
-        accessible
-        role="progressbar"
-        aria-label={t('backup.import.checking')}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-        style={[styles.bar, { backgroundColor: colors.border }]}
+    <View style={styles.center}>
+      <EmptyState
+        icon={FileSearch}
+        title={t('backup.import.checking')}
+        message={fileName}
       >
         <View
-          style={[
-            styles.bar,
-            { width: `${percent}%`, backgroundColor: colors.accent },
-          ]}
-        />
-      </View>
-    </EmptyState>
+          accessible
+          role="progressbar"
+          aria-label={t('backup.import.checking')}
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={percent}
+          style={[styles.bar, { backgroundColor: colors.border }]}
+        >
+          <View
+            style={[
+              styles.bar,
+              { width: `${percent}%`, backgroundColor: colors.accent },
+            ]}
+          />
+        </View>
+      </EmptyState>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  center: { flexGrow: 1, justifyContent: 'center' },
   bar: { height: spacing.sm, minWidth: spacing.sm, borderRadius: radius.pill },
 });

@@ -49,12 +49,10 @@ export function RecoveryScreen({ error, onRetry }: RecoveryScreenProps) {
   if (fileState.status === 'loading') {
     return (
       <ScreenFrame>
-        <View style={styles.content}>
-          <FileProgress
-            fileName={fileState.fileName}
-            progress={fileState.progress}
-          />
-        </View>
+        <FileProgress
+          fileName={fileState.fileName}
+          progress={fileState.progress}
+        />
       </ScreenFrame>
     );
   }
