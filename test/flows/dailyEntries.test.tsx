@@ -68,6 +68,31 @@ describe('check-in', () => {
     });
   });
 
+  describe('turned off in Settings', () => {
+    async function startAndDisableCheckIn() {
+      const app = await renderApp({ notifications: 'granted' });
+      await pressControls('Start with a reminder', 'Back', 'Settings');
+      await pressControls(/^Daily check-in/);
+      return app;
+    }
+
+    test('cancels the notification of its reminder', async () => {
+      const { adapters } = await startAndDisableCheckIn();
+      expect(await adapters.notifier.listPendingIds()).toEqual([]);
+    });
+
+    test('says that its reminder is off', async () => {
+      await startAndDisableCheckIn();
+      expect(screen.getByRole('status')).toHaveTextContent(/now off too/);
+    });
+
+    test('and on again says that its reminder is still off', async () => {
+      await startAndDisableCheckIn();
+      await pressControls(/^Daily check-in/);
+      expect(screen.getByRole('status')).toHaveTextContent(/reminder isn’t/);
+    });
+  });
+
   test('a dismissed offer does not return', async () => {
     const { restartApp } = await renderApp();
     await pressControl('Dismiss');

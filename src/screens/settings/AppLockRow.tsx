@@ -17,6 +17,7 @@ export function AppLockRow() {
   );
   const setAppLockEnabled = useAppStore(state => state.setAppLockEnabled);
   const showToast = useAppStore(state => state.showToast);
+  const showSaveFailure = useAppStore(state => state.showSaveFailure);
 
   function describeChange(isOn: boolean): string {
     if (doesWidgetFollowLock) {
@@ -36,7 +37,7 @@ export function AppLockRow() {
         showToast({ message: t(FAILURE_KEYS[result]), tone: 'error' });
       }
     } catch {
-      showToast({ message: t('common.saveFailed'), tone: 'error' });
+      showSaveFailure();
     }
   }
 

@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { LinkRow, SwitchRow } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useCheckInSetting } from '../../hooks/useCheckInSetting';
 import { useCycleStatus } from '../../hooks/useCycleStatus';
 import { useTreatments } from '../../hooks/useTreatments';
-import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 
 export function TrackingSection() {
   const { t } = useTranslation();
@@ -19,7 +19,7 @@ export function TrackingSection() {
   const ongoingCount = useTreatments().filter(
     ({ endDate }) => endDate === null,
   ).length;
-  const updateSettings = useUpdateSettings();
+  const { changeCheckInEnabled } = useCheckInSetting();
   return (
     <RowGroup title={t('settings.sections.tracking')}>
       <LinkRow
@@ -37,10 +37,7 @@ export function TrackingSection() {
         label={t('settings.checkIn')}
         description={t('settings.checkInDescription')}
         isOn={settings.checkInEnabled}
-        onChange={checkInEnabled =>
-          // Someone who has used this switch needs no offer on Today.
-          updateSettings({ checkInEnabled, checkInOfferDismissed: true })
-        }
+        onChange={changeCheckInEnabled}
       />
       <LinkRow
         icon={Pill}
