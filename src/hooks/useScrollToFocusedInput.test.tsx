@@ -12,16 +12,15 @@ function createView({ top, height }) {
   return { measureInWindow: onMeasured => onMeasured(0, top, 390, height) };
 }
 
-function renderScrollView({ input, viewport = VIEWPORT }) {
+function renderScrollView({ input, containsInput = true }) {
   const accessibility = createFakeAccessibility({
     isScreenReaderEnabled: false,
     isReduceMotionEnabled: false,
     fontScale: 1,
   });
   const scrollTo = jest.fn();
-  const ref = {
-    current: { scrollTo, getNativeScrollRef: () => createView(viewport) },
-  };
+  const scrollView = { ...createView(VIEWPORT), contains: () => containsInput };
+  const ref = { current: { scrollTo, getNativeScrollRef: () => scrollView } };
   jest
     .spyOn(TextInput.State, 'currentlyFocusedInput')
     .mockReturnValue(input && createView(input));
@@ -76,8 +75,8 @@ test.each([
   ['the input is in view', { input: { top: 410, height: 50 } }],
   ['no input has focus', { input: null }],
   [
-    'the viewport has no height, as on a hidden screen',
-    { input: COVERED_INPUT, viewport: { top: 0, height: 0 } },
+    'the input belongs to another screen',
+    { input: COVERED_INPUT, containsInput: false },
   ],
 ])('nothing scrolls if %s', (_condition, layout) => {
   const { scrollTo } = renderScrollView(layout);

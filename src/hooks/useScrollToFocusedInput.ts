@@ -18,12 +18,11 @@ interface VerticalBounds {
   bottom: number;
 }
 
-/** Does nothing without a `view`. */
 function measureBounds(
-  view: HostInstance | null | undefined,
+  view: HostInstance,
   onMeasured: (bounds: VerticalBounds) => void,
 ): void {
-  view?.measureInWindow((_x, top, _width, height) =>
+  view.measureInWindow((_x, top, _width, height) =>
     onMeasured({ top, bottom: top + height }),
   );
 }
@@ -42,7 +41,7 @@ export function useScrollToFocusedInput(ref: RefObject<ScrollView | null>) {
       input: VerticalBounds,
     ): void {
       const overflow = input.bottom + BOTTOM_MARGIN - viewport.bottom;
-      if (viewport.bottom > viewport.top && overflow > 0) {
+      if (overflow > 0) {
         ref.current?.scrollTo({
           animated: !isReduceMotionEnabled,
           y: offsetRef.current + Math.min(overflow, input.top - viewport.top),
@@ -50,13 +49,16 @@ export function useScrollToFocusedInput(ref: RefObject<ScrollView | null>) {
       }
     }
 
-    const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      measureBounds(ref.current?.getNativeScrollRef(), viewport =>
-        measureBounds(TextInput.State.currentlyFocusedInput(), input =>
-          scrollToInput(viewport, input),
-        ),
-      ),
-    );
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      const scrollView = ref.current?.getNativeScrollRef();
+      const focusedInput = TextInput.State.currentlyFocusedInput();
+      // Hidden tabs and covered screens receive the event too, and keep their layout.
+      if (focusedInput && scrollView?.contains(focusedInput)) {
+        measureBounds(scrollView, viewport =>
+          measureBounds(focusedInput, input => scrollToInput(viewport, input)),
+        );
+      }
+    });
     return () => subscription.remove();
   }, [isReduceMotionEnabled, ref]);
 
