@@ -10,7 +10,11 @@ export function updateDocumentLanguage({
 }: FakeAdapters): void {
   const connection = sqlDriver.getOpenConnection(DATABASE_FILE_NAME);
   const settings = connection && createSettingsRepository(connection).read();
-  document.documentElement.lang =
+  const language =
     settings?.language ??
     selectLanguage(deviceLocale.getPreferences().languageTags);
+  // An assignment restyles the whole page, even if the value is unchanged.
+  if (document.documentElement.lang !== language) {
+    document.documentElement.lang = language;
+  }
 }
