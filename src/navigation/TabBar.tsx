@@ -4,6 +4,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import Sun from 'lucide-react-native/icons/sun';
+import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
@@ -26,10 +27,10 @@ const CENTER_BUTTON_SIZE = 56;
 interface TabProps {
   name: keyof TabRoutes;
   isSelected: boolean;
-  onPress(): void;
+  onSelect(name: keyof TabRoutes): void;
 }
 
-function Tab({ name, isSelected, onPress }: TabProps) {
+const Tab = memo(({ name, isSelected, onSelect }: TabProps) => {
   const { t } = useTranslation();
   const { colors, fontScale } = useTheme();
   const TabIcon = TAB_ICONS[name];
@@ -44,7 +45,7 @@ function Tab({ name, isSelected, onPress }: TabProps) {
       aria-label={label}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
-      onPress={onPress}
+      onPress={() => onSelect(name)}
       style={[styles.tab, isSelected && { backgroundColor: colors.accentSoft }]}
     >
       <TabIcon size={hasLabel ? 21 : 28} color={colors[color]} />
@@ -60,17 +61,21 @@ function Tab({ name, isSelected, onPress }: TabProps) {
       )}
     </Touchable>
   );
-}
+});
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
 
-  function selectTab(name: keyof TabRoutes): void {
-    const target = state.routes.find(route => route.name === name)?.key;
-    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
-    navigation.navigate(name);
-  }
+  const selectTab = useCallback(
+    (name: keyof TabRoutes) => {
+      const { routes } = navigation.getState();
+      const target = routes.find(route => route.name === name)?.key;
+      navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+      navigation.navigate(name);
+    },
+    [navigation],
+  );
 
   function renderTabs(names: (keyof TabRoutes)[]) {
     return (
@@ -81,7 +86,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               key={name}
               name={name}
               isSelected={state.routeNames[state.index] === name}
-              onPress={() => selectTab(name)}
+              onSelect={selectTab}
             />
           ))}
         </OpaqueSurface>
