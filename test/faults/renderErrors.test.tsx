@@ -1,6 +1,12 @@
 import { DATABASE_PATH } from '../../dev/fakes/sqlJsDriver';
 import { DATABASE_FILE_NAME } from '../../src/database/database';
-import { pressControls, renderApp, screen } from '../support/renderApp';
+import { PRELOAD_DELAY_MILLISECONDS } from '../../src/navigation/useHasPreloadStarted';
+import {
+  advanceTimers,
+  pressControls,
+  renderApp,
+  screen,
+} from '../support/renderApp';
 import { BACKUP_FILE, expectMoodCanBeLogged, throwError } from './faultSupport';
 
 const RENDER_ERROR_TITLE = 'This screen ran into a problem';
@@ -30,6 +36,34 @@ describe('a render error', () => {
     app.adapters.sqlDriver.failurePattern = null;
     await pressControls('Back to Today');
     await expectMoodCanBeLogged(app);
+  });
+
+  describe('in a tab that is being preloaded', () => {
+    async function failPreload() {
+      const app = await renderApp();
+      app.adapters.sqlDriver.failurePattern = /^SELECT/;
+      await advanceTimers(PRELOAD_DELAY_MILLISECONDS);
+      return app;
+    }
+
+    test('leaves Today usable', async () => {
+      const app = await failPreload();
+      app.adapters.sqlDriver.failurePattern = null;
+      await expectMoodCanBeLogged(app);
+    });
+
+    test('is retried when the tab opens', async () => {
+      const { adapters } = await failPreload();
+      adapters.sqlDriver.failurePattern = null;
+      await pressControls('Calendar');
+      expect(screen.getByText('March 2027')).toBeOnTheScreen();
+    });
+
+    test('shows the error screen if the tab fails again', async () => {
+      await failPreload();
+      await pressControls('Calendar');
+      expect(screen.getByText(RENDER_ERROR_TITLE)).toBeOnTheScreen();
+    });
   });
 
   test('from the link subscription shows the error screen', async () => {

@@ -15,10 +15,12 @@ export const states: ScreenState[] = [
   {
     name: 'renderError',
     async open(page, t) {
+      // Today's last card has read its rows once it shows.
+      await page.getByText(t('entries.symptoms.hint')).waitFor();
       await page.evaluate(() => {
         window.ebbnotePreview.adapters.sqlDriver.failurePattern = /^SELECT/;
       });
-      await pressControl(page, t('calendar.title'), 'tab');
+      await pressControl(page, t('today.lowLink'));
       await page.getByText(t('shell.renderError.title')).waitFor();
     },
   },

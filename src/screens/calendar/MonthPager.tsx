@@ -2,6 +2,7 @@ import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LocalDate } from '../../domain/date';
 import { useAdapters } from '../../hooks/useAdapters';
+import { useHasBeenFocused } from '../../hooks/useHasBeenFocused';
 import { GRID_HEIGHT } from './gridMetrics';
 import { MonthGrid } from './MonthGrid';
 
@@ -34,7 +35,10 @@ interface MonthPagerProps {
 export function MonthPager({ months, pageIndex, onSelect }: MonthPagerProps) {
   const { Pager } = useAdapters();
   // The neighbors render after the frame that shows the month.
-  const deferredPageIndex = useDeferredValue<number | null>(pageIndex, null);
+  const deferredPageIndex = useDeferredValue(
+    useHasBeenFocused() ? pageIndex : null,
+    null,
+  );
   const isNeighbor = (index: number) =>
     deferredPageIndex !== null && Math.abs(index - deferredPageIndex) <= 1;
   return (

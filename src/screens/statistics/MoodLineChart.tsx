@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { getMaxMoodLevel, MOOD_NAMES, type MoodKind } from '../../domain/model';
 import type { MoodTrend, MoodWeek } from '../../domain/statistics';
 import { useCardContentWidth } from '../../hooks/useCardContentWidth';
+import { useHasBeenFocused } from '../../hooks/useHasBeenFocused';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useTheme } from '../../hooks/useTheme';
 
@@ -87,6 +88,8 @@ export function MoodLineChart({ trend }: { trend: MoodTrend }) {
   const width = useCardContentWidth();
   const { formatInteger } = useLocalization();
   const { colors, fontScale, getTextStyle } = useTheme();
+  // A preloaded tab must not evaluate the chart library.
+  const hasBeenFocused = useHasBeenFocused();
   const { lineHeight } = getTextStyle('caption');
   const color = kind === 'anger' ? colors.anger2 : colors.happiness;
   const levels = MOOD_NAMES[kind].map((_name, index) => MIN_LEVEL + index);
@@ -132,32 +135,34 @@ export function MoodLineChart({ trend }: { trend: MoodTrend }) {
             opacity={0.13}
           />
         </Svg>
-        <LineChart
-          data={weeks.map(({ average }) => ({
-            value:
-              average === null
-                ? undefined
-                : LINE_CHART_HEIGHT - getLevelY(average, kind),
-          }))}
-          interpolateMissingValues={false}
-          width={plotWidth}
-          height={PLOT_HEIGHT}
-          maxValue={PLOT_HEIGHT}
-          noOfSections={1}
-          spacing={pointSpacing}
-          initialSpacing={PLOT_INSET}
-          endSpacing={0}
-          color={color}
-          thickness={2.5}
-          dataPointsColor={color}
-          dataPointsRadius={POINT_RADIUS}
-          hideAxesAndRules
-          yAxisLabelWidth={0}
-          yAxisThickness={0}
-          xAxisThickness={0}
-          yAxisExtraHeight={PLOT_TOP + 1}
-          disableScroll
-        />
+        {hasBeenFocused && (
+          <LineChart
+            data={weeks.map(({ average }) => ({
+              value:
+                average === null
+                  ? undefined
+                  : LINE_CHART_HEIGHT - getLevelY(average, kind),
+            }))}
+            interpolateMissingValues={false}
+            width={plotWidth}
+            height={PLOT_HEIGHT}
+            maxValue={PLOT_HEIGHT}
+            noOfSections={1}
+            spacing={pointSpacing}
+            initialSpacing={PLOT_INSET}
+            endSpacing={0}
+            color={color}
+            thickness={2.5}
+            dataPointsColor={color}
+            dataPointsRadius={POINT_RADIUS}
+            hideAxesAndRules
+            yAxisLabelWidth={0}
+            yAxisThickness={0}
+            xAxisThickness={0}
+            yAxisExtraHeight={PLOT_TOP + 1}
+            disableScroll
+          />
+        )}
         <WeekLabels weeks={weeks} pointSpacing={pointSpacing} />
       </View>
     </>
