@@ -36,7 +36,7 @@ export function useDiaryQuery<Result>(
   return useFocusedAppStore(selectResult);
 }
 
-/** For a slow query: after a write, the screen is drawn with the previous result before `runQuery` runs again. */
+/** For a slow query: after a write or a new `runQuery`, the screen is first drawn with the previous result. */
 export function useDeferredDiaryQuery<Result>(
   tableNames: readonly TableName[],
   runQuery: (database: Database) => Result,
@@ -45,9 +45,10 @@ export function useDeferredDiaryQuery<Result>(
   const revision = useDeferredValue(
     useFocusedAppStore(state => getRevision(state, tableNames)),
   );
+  const deferredRunQuery = useDeferredValue(runQuery);
   return useMemo(
-    () => runQuery(store.getState().database),
+    () => deferredRunQuery(store.getState().database),
     // eslint-disable-next-line react-hooks/exhaustive-deps -- `revision` stands for the rows that `runQuery` reads.
-    [revision, runQuery, store],
+    [deferredRunQuery, revision, store],
   );
 }

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -12,6 +13,8 @@ export function MoodTrendCard({ trend }: { trend: MoodTrend }) {
   const { kind } = trend;
   const { t, formatDate, formatDecimal } = useLocalization();
   const { getTextStyle } = useTheme();
+  // The previous line stays until the new average has been drawn.
+  const chart = useDeferredValue(<MoodLineChart trend={trend} />);
 
   const weekSummaries = trend.weeks.flatMap(({ startDate, average }) =>
     average === null
@@ -42,7 +45,7 @@ export function MoodTrendCard({ trend }: { trend: MoodTrend }) {
         })}
         height={LINE_CHART_HEIGHT + getTextStyle('caption').lineHeight}
       >
-        <MoodLineChart trend={trend} />
+        {chart}
       </ChartFrame>
       <AppText variant="footnote" color="textMuted">
         {t(
