@@ -1,20 +1,19 @@
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { DayNoteCard } from '../../components/DayNoteCard';
+import { DeferredContent } from '../../components/DeferredContent';
 import { LinkRow } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { getDefaultCheckInDate } from '../../domain/date';
 import { CHECK_IN_ITEMS, type CheckInItem } from '../../domain/model';
 import { useAppStoreApi } from '../../hooks/useAppStore';
-import { useAttemptWrite } from '../../hooks/useAttemptWrite';
-import { useDayRecords } from '../../hooks/useDayRecords';
 import { useDayTitle } from '../../hooks/useDayTitle';
 import type { ScreenProps } from '../../navigation/routes';
-import { RatingScale } from './RatingScale';
+import { RatingGroup } from './RatingGroup';
 
 const LOW_MOOD_ITEMS: readonly CheckInItem[] = [
   'lowMood',
@@ -30,34 +29,12 @@ export function CheckInScreen({
   navigation,
 }: ScreenProps<'CheckIn'>) {
   const { t } = useTranslation();
-  const { currentDate, isLateNight, setCheckInRating } =
-    useAppStoreApi().getState();
+  const { currentDate, isLateNight } = useAppStoreApi().getState();
   // The date is fixed on opening, so a check-in that crosses midnight stays on one day.
   const [date] = useState(
     params?.date ?? getDefaultCheckInDate(currentDate, isLateNight),
   );
-  const ratings = useDayRecords('checkInRatings', date);
-  const attemptWrite = useAttemptWrite();
   const isLowMoodFocus = params?.focus === 'lowMood';
-
-  const changeRating = useCallback(
-    (item: CheckInItem, rating: number | null) =>
-      attemptWrite(() => setCheckInRating(date, item, rating)),
-    [attemptWrite, date, setCheckInRating],
-  );
-
-  function renderScales(items: readonly CheckInItem[]) {
-    return items.map(item => (
-      <RatingScale
-        key={item}
-        item={item}
-        selectedRating={
-          ratings.find(rating => rating.item === item)?.rating ?? null
-        }
-        onChange={changeRating}
-      />
-    ));
-  }
 
   return (
     <Screen
@@ -72,9 +49,10 @@ export function CheckInScreen({
       <AppText variant="footnote" color="textMuted" style={{ marginTop: -8 }}>
         {t('checkIn.instructions')}
       </AppText>
-      <RowGroup>
-        {renderScales(isLowMoodFocus ? LOW_MOOD_ITEMS : CHECK_IN_ITEMS)}
-      </RowGroup>
+      <RatingGroup
+        date={date}
+        items={isLowMoodFocus ? LOW_MOOD_ITEMS : CHECK_IN_ITEMS}
+      />
       <DayNoteCard date={date} />
       <RowGroup>
         <LinkRow
@@ -85,9 +63,13 @@ export function CheckInScreen({
         />
       </RowGroup>
       {isLowMoodFocus && (
-        <RowGroup title={t('checkIn.otherRatings')}>
-          {renderScales(OTHER_ITEMS)}
-        </RowGroup>
+        <DeferredContent>
+          <RatingGroup
+            date={date}
+            items={OTHER_ITEMS}
+            title={t('checkIn.otherRatings')}
+          />
+        </DeferredContent>
       )}
     </Screen>
   );

@@ -5,6 +5,7 @@ import Pill from 'lucide-react-native/icons/pill';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
+import { DeferredContent } from '../../components/DeferredContent';
 import { LinkCard } from '../../components/LinkCard';
 import { LinkRow } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
@@ -33,30 +34,32 @@ export function PatternScreen() {
       {pattern.verdict === 'insufficientData' && (
         <ProgressCard pattern={pattern} />
       )}
-      {pattern.knownDayCount > 0 && <CycleGridCard pattern={pattern} />}
-      <LinkCard
-        icon={FileText}
-        title={t('pattern.links.report')}
-        description={t('pattern.links.reportDescription')}
-        onPress={() => navigation.navigate('Report')}
-      />
-      <RowGroup>
-        <LinkRow
-          icon={ClipboardList}
-          label={t('pattern.links.checkIn')}
-          description={t('pattern.links.checkInDescription')}
-          onPress={() => navigation.navigate('CheckIn')}
+      <DeferredContent>
+        {pattern.knownDayCount > 0 && <CycleGridCard pattern={pattern} />}
+        <LinkCard
+          icon={FileText}
+          title={t('pattern.links.report')}
+          description={t('pattern.links.reportDescription')}
+          onPress={() => navigation.navigate('Report')}
         />
-        <LinkRow
-          icon={Pill}
-          label={t('pattern.links.treatments')}
-          description={t('pattern.links.treatmentsDescription')}
-          onPress={() => navigation.navigate('Treatments')}
-        />
-      </RowGroup>
-      <AppText variant="footnote" color="textMuted" align="center">
-        {t('pattern.notDiagnosis')}
-      </AppText>
+        <RowGroup>
+          <LinkRow
+            icon={ClipboardList}
+            label={t('pattern.links.checkIn')}
+            description={t('pattern.links.checkInDescription')}
+            onPress={() => navigation.navigate('CheckIn')}
+          />
+          <LinkRow
+            icon={Pill}
+            label={t('pattern.links.treatments')}
+            description={t('pattern.links.treatmentsDescription')}
+            onPress={() => navigation.navigate('Treatments')}
+          />
+        </RowGroup>
+        <AppText variant="footnote" color="textMuted" align="center">
+          {t('pattern.notDiagnosis')}
+        </AppText>
+      </DeferredContent>
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import ShareIcon from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { DeferredContent } from '../../components/DeferredContent';
 import { EmptyState } from '../../components/EmptyState';
 import { SwitchRow } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
@@ -50,7 +51,9 @@ function ReportForm({ availableSpans }: { availableSpans: ReportSpan[] }) {
       <AppText variant="footnote" color="textMuted" align="center">
         {t('report.notice')}
       </AppText>
-      <ReportPreview reportDocument={report.reportDocument} />
+      <DeferredContent>
+        <ReportPreview reportDocument={report.reportDocument} />
+      </DeferredContent>
     </Screen>
   );
 }
