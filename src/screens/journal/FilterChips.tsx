@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { BottomSheet } from '../../components/BottomSheet';
@@ -13,7 +13,7 @@ interface FilterChipsProps {
   onChange(filter: JournalFilter): void;
 }
 
-export function FilterChips({ filter, onChange }: FilterChipsProps) {
+export const FilterChips = memo(({ filter, onChange }: FilterChipsProps) => {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const selectedSymptom = filter.type === 'symptom' ? filter.symptom : null;
@@ -86,7 +86,7 @@ export function FilterChips({ filter, onChange }: FilterChipsProps) {
       </BottomSheet>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chips: {

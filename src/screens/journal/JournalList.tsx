@@ -2,14 +2,18 @@ import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { useScreenContentStyle } from '../../components/ScreenFrame';
-import { ALL_ENTRIES, type JournalCriteria } from '../../domain/journal';
+import {
+  ALL_ENTRIES,
+  type JournalCriteria,
+  type JournalFilter,
+} from '../../domain/journal';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../theme';
 import { FilterChips } from './FilterChips';
@@ -73,6 +77,10 @@ export function JournalList() {
   const contentStyle = useScreenContentStyle();
   const journal = useJournal();
   const { criteria, loadedCriteria, updateCriteria } = journal;
+  const changeFilter = useCallback(
+    (filter: JournalFilter) => updateCriteria({ filter }),
+    [updateCriteria],
+  );
   const listRef = useRef<FlatList>(null);
   useScrollToTop(listRef);
 
@@ -97,10 +105,7 @@ export function JournalList() {
             value={criteria.searchInput}
             onChange={searchInput => updateCriteria({ searchInput })}
           />
-          <FilterChips
-            filter={criteria.filter}
-            onChange={filter => updateCriteria({ filter })}
-          />
+          <FilterChips filter={criteria.filter} onChange={changeFilter} />
         </View>
       }
       ListEmptyComponent={

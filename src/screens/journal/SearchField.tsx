@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
+import { startTransition, useOptimistic, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
@@ -17,10 +17,20 @@ export function SearchField({ value, onChange }: SearchFieldProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const [text, setText] = useOptimistic(value);
   const colorStyle = {
     backgroundColor: colors.surface,
     borderColor: isFocused ? colors.textMuted : colors.border,
   };
+
+  /** A keystroke renders only this field at once. The list follows in a transition. */
+  function changeText(nextText: string): void {
+    startTransition(() => {
+      setText(nextText);
+      onChange(nextText);
+    });
+  }
+
   return (
     <View style={[styles.field, colorStyle]}>
       <Search size={18} color={colors.textMuted} />
@@ -28,8 +38,8 @@ export function SearchField({ value, onChange }: SearchFieldProps) {
         role="searchbox"
         label={t('journal.search')}
         placeholder={t('journal.search')}
-        value={value}
-        onChangeText={onChange}
+        value={text}
+        onChangeText={changeText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         autoCapitalize="none"
@@ -37,12 +47,12 @@ export function SearchField({ value, onChange }: SearchFieldProps) {
         enterKeyHint="search"
         style={styles.input}
       />
-      {value !== '' && (
+      {text !== '' && (
         <IconButton
           icon={X}
           variant="plain"
           label={t('journal.clearSearch')}
-          onPress={() => onChange('')}
+          onPress={() => changeText('')}
         />
       )}
     </View>

@@ -2,7 +2,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Sun from 'lucide-react-native/icons/sun';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import type { Icon } from '../../components/icon';
@@ -23,7 +22,7 @@ import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme';
 const COLLAPSED_NOTE_LINE_COUNT = 5;
 
 function useRelativeDayTitle(date: LocalDate): string {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const dayTitle = useDayTitle(date);
   const currentDate = useAppStore(state => state.currentDate);
   if (date === currentDate) {
@@ -104,7 +103,7 @@ interface DayNoteRowProps extends RowProps {
 }
 
 export function DayNoteRow({ text, isExpanded, onPress }: DayNoteRowProps) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   return (
     <EntryRow
       icon={NotebookPen}
@@ -120,7 +119,7 @@ export function CheckInSummaryRow({
   ratingCount,
   onPress,
 }: RowProps & { ratingCount: number }) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   return (
     <EntryRow
       icon={ClipboardCheck}
@@ -135,7 +134,7 @@ export function CheckInSummaryRow({
 }
 
 export function SymptomFreeRow({ onPress }: RowProps) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   return (
     <EntryRow
       icon={Sun}
@@ -150,7 +149,7 @@ interface SymptomRowProps extends RowProps {
 }
 
 export function SymptomRow({ entries, onPress }: SymptomRowProps) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const { colors } = useTheme();
   return (
     <Touchable onPress={onPress} style={styles.symptoms}>

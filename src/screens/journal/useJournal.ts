@@ -24,6 +24,14 @@ export function useJournal() {
     [loaded],
   );
   const dates = useDiaryQuery(ENTRY_TABLE_NAMES, listDates);
+  const updateCriteria = useCallback(
+    (changes: Partial<JournalCriteria>) =>
+      setRequest(({ criteria }) => ({
+        criteria: { ...criteria, ...changes },
+        limit: DATES_PER_PAGE,
+      })),
+    [],
+  );
 
   return {
     hasEntries: useDiaryQuery(ENTRY_TABLE_NAMES, hasAnyEntry),
@@ -31,11 +39,7 @@ export function useJournal() {
     /** The criteria that `dates` match. */
     loadedCriteria: loaded.criteria,
     dates,
-    updateCriteria: (changes: Partial<JournalCriteria>) =>
-      setRequest(({ criteria }) => ({
-        criteria: { ...criteria, ...changes },
-        limit: DATES_PER_PAGE,
-      })),
+    updateCriteria,
     loadNextPage() {
       if (loaded === request && dates.length === request.limit) {
         setRequest({ ...request, limit: request.limit + DATES_PER_PAGE });
