@@ -45,3 +45,14 @@ test('scrolling the journal loads older days and unmounts newer ones', async ({
 
   await expect(page.getByText(/^\w+,? \d+ February$/)).toHaveCount(0);
 });
+
+test('the search field keeps text that is typed faster than its results render', async ({
+  page,
+}) => {
+  await openCalendar(page);
+  await pressControl(page, 'Journal', 'radio');
+
+  await page.getByRole('searchbox').pressSequentially('slept badly again');
+
+  await expect(page.getByRole('searchbox')).toHaveValue('slept badly again');
+});

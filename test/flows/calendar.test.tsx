@@ -230,6 +230,13 @@ describe('the journal', () => {
     expect(listDayTitles()).toHaveLength(4);
   });
 
+  test('clears the search field when all entries are shown again', async () => {
+    const { user } = await openJournal({ diary });
+    await searchNotes(user, '%');
+    await pressControl('Show all entries');
+    expect(screen.getByLabelText('Search notes')).toHaveDisplayValue('');
+  });
+
   test('shows an edited note on return from the editor', async () => {
     const { user } = await openJournal({ diary });
     await pressControl(/Traffic/);
