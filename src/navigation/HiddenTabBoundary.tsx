@@ -11,6 +11,12 @@ class Boundary extends Component<
     return { hasError: true };
   }
 
+  override componentDidUpdate() {
+    if (this.state.hasError && this.props.isFocused) {
+      this.setState({ hasError: false });
+    }
+  }
+
   override render() {
     // A focused tab renders again. If it throws again, React passes the error to the next boundary.
     return this.state.hasError && !this.props.isFocused

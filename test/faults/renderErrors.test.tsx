@@ -59,6 +59,13 @@ describe('a render error', () => {
       expect(screen.getByText('March 2027')).toBeOnTheScreen();
     });
 
+    test('does not make the tab lose its state later', async () => {
+      const { adapters } = await failPreload();
+      adapters.sqlDriver.failurePattern = null;
+      await pressControls('Calendar', 'Previous month', 'Today', 'Calendar');
+      expect(screen.getByText('February 2027')).toBeOnTheScreen();
+    });
+
     test('shows the error screen if the tab fails again', async () => {
       await failPreload();
       await pressControls('Calendar');
