@@ -1,4 +1,4 @@
-import { fireEvent } from '@testing-library/react-native';
+import { act, fireEvent } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 import {
   createDayNote,
@@ -235,6 +235,18 @@ describe('the journal', () => {
     await searchNotes(user, '%');
     await pressControl('Show all entries');
     expect(screen.getByLabelText('Search notes')).toHaveDisplayValue('');
+  });
+
+  test('keeps a pending search when the list reaches its end', async () => {
+    await openJournal({ scenario: 'sixMonths' });
+    const { onEndReached } = screen.UNSAFE_getByType(FlatList).props;
+
+    await act(async () => {
+      fireEvent.changeText(screen.getByLabelText('Search notes'), 'walk');
+      onEndReached();
+    });
+
+    expect(screen.getByLabelText('Search notes')).toHaveDisplayValue('walk');
   });
 
   test('shows an edited note on return from the editor', async () => {

@@ -16,7 +16,7 @@ export function useJournal() {
     criteria: ALL_ENTRIES,
     limit: DATES_PER_PAGE,
   });
-  // The results follow the controls, so that typing never waits for them.
+  // The results follow the controls, so that a filter chip never waits for them.
   const loaded = useDeferredValue(request);
   const listDates = useCallback(
     (database: Database) =>
@@ -42,7 +42,12 @@ export function useJournal() {
     updateCriteria,
     loadNextPage() {
       if (loaded === request && dates.length === request.limit) {
-        setRequest({ ...request, limit: request.limit + DATES_PER_PAGE });
+        // A search may be pending in a transition, and must not be overwritten.
+        setRequest(latest =>
+          latest === request
+            ? { ...request, limit: request.limit + DATES_PER_PAGE }
+            : latest,
+        );
       }
     },
   };
