@@ -1,12 +1,19 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useSyncExternalStore } from 'react';
 
-/** False in a preloaded tab until the user first opens it. */
+/**
+ * False in a preloaded tab until the user first opens it.
+ * Unlike `useIsFocused`, it causes no render when the focus changes again.
+ */
 export function useHasBeenFocused(): boolean {
-  const isFocused = useIsFocused();
-  const [hasBeenFocused, setHasBeenFocused] = useState(isFocused);
-  if (isFocused && !hasBeenFocused) {
-    setHasBeenFocused(true);
-  }
-  return hasBeenFocused;
+  const navigation = useNavigation();
+  const { subscribe, getSnapshot } = useMemo(() => {
+    let hasBeenFocused = false;
+    return {
+      subscribe: (onChange: () => void) =>
+        navigation.addListener('focus', onChange),
+      getSnapshot: () => (hasBeenFocused ||= navigation.isFocused()),
+    };
+  }, [navigation]);
+  return useSyncExternalStore(subscribe, getSnapshot);
 }

@@ -4,6 +4,7 @@ import {
   advanceTimers,
   getButton,
   pressControl,
+  pressControls,
   renderApp,
   screen,
 } from '../support/renderApp';
@@ -50,6 +51,12 @@ test('Settings renders its lower sections only once it is opened', async () => {
   expect(listRenderedHeadings()).not.toContain('Tracking');
 
   await pressControl('Settings', 'tab');
+  expect(listRenderedHeadings()).toContain('Tracking');
+});
+
+test('Settings keeps its lower sections while another tab is open', async () => {
+  await renderPreloadedApp();
+  await pressControls('Settings', 'Today');
   expect(listRenderedHeadings()).toContain('Tracking');
 });
 

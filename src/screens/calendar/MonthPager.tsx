@@ -32,32 +32,43 @@ interface MonthPagerProps {
  * Every month has a page, so that paging never moves or recycles one, and only
  * the visible month and its neighbors have content.
  */
-export function MonthPager({ months, pageIndex, onSelect }: MonthPagerProps) {
-  const { Pager } = useAdapters();
+const MonthPages = memo(
+  ({
+    months,
+    pageIndex,
+    deferredPageIndex,
+    onSelect,
+  }: MonthPagerProps & { deferredPageIndex: number | null }) => {
+    const { Pager } = useAdapters();
+    const isNeighbor = (index: number) =>
+      deferredPageIndex !== null && Math.abs(index - deferredPageIndex) <= 1;
+    return (
+      <View style={styles.fullHeight}>
+        <Pager
+          pageIndex={pageIndex}
+          onPageChange={index => onSelect(months[index]!)}
+        >
+          {months.map((month, index) => (
+            <MonthPage
+              key={month}
+              month={month}
+              isVisible={index === pageIndex}
+              hasGrid={index === pageIndex || isNeighbor(index)}
+            />
+          ))}
+        </Pager>
+      </View>
+    );
+  },
+);
+
+export function MonthPager(props: MonthPagerProps) {
   // The neighbors render after the frame that shows the month.
   const deferredPageIndex = useDeferredValue(
-    useHasBeenFocused() ? pageIndex : null,
+    useHasBeenFocused() ? props.pageIndex : null,
     null,
   );
-  const isNeighbor = (index: number) =>
-    deferredPageIndex !== null && Math.abs(index - deferredPageIndex) <= 1;
-  return (
-    <View style={styles.fullHeight}>
-      <Pager
-        pageIndex={pageIndex}
-        onPageChange={index => onSelect(months[index]!)}
-      >
-        {months.map((month, index) => (
-          <MonthPage
-            key={month}
-            month={month}
-            isVisible={index === pageIndex}
-            hasGrid={index === pageIndex || isNeighbor(index)}
-          />
-        ))}
-      </Pager>
-    </View>
-  );
+  return <MonthPages {...props} deferredPageIndex={deferredPageIndex} />;
 }
 
 const styles = StyleSheet.create({ fullHeight: { height: GRID_HEIGHT } });
