@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   getSeverityLevel,
@@ -7,6 +6,7 @@ import {
   type Severity,
   type Symptom,
 } from '../domain/model';
+import { useLocalization } from '../hooks/useLocalization';
 import { useTheme } from '../hooks/useTheme';
 import { radius, spacing, type ColorName } from '../theme';
 import { AppText } from './AppText';
@@ -74,7 +74,7 @@ export const SymptomChip = memo(function SymptomTile({
   onStep,
   onClear,
 }: SymptomChipProps) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const { colors } = useTheme();
   const { fill, border, mark, text } = CHIP_COLORS[severity ?? 'none'];
   const SymptomIcon = SYMPTOM_ICONS[symptom];
@@ -96,24 +96,21 @@ export const SymptomChip = memo(function SymptomTile({
         { backgroundColor: colors[fill], borderColor: colors[border] },
       ]}
     >
-      <View style={styles.marks}>
-        <SymptomIcon size={18} color={colors[mark]} />
-        {severity && <SeverityBars severity={severity} color={colors[mark]} />}
-      </View>
-      <View>
-        <AppText
-          variant="caption"
-          weight={severity ? 'semibold' : 'medium'}
-          color={text}
-        >
-          {name}
+      <SymptomIcon size={18} color={colors[mark]} />
+      {severity && <SeverityBars severity={severity} color={colors[mark]} />}
+      <AppText
+        variant="caption"
+        weight={severity ? 'semibold' : 'medium'}
+        color={text}
+        style={styles.name}
+      >
+        {name}
+      </AppText>
+      {severity && (
+        <AppText variant="caption" color={text}>
+          {severityName}
         </AppText>
-        {severity && (
-          <AppText variant="caption" color={text}>
-            {severityName}
-          </AppText>
-        )}
-      </View>
+      )}
     </Touchable>
   );
 });
@@ -122,17 +119,18 @@ const styles = StyleSheet.create({
   chip: {
     flex: 1,
     minHeight: 72,
-    justifyContent: 'space-between',
-    gap: 2,
     padding: spacing.sm,
     borderWidth: 1,
     borderRadius: radius.tile,
   },
-  marks: {
+  name: { marginTop: 'auto', paddingTop: 2 },
+  bars: {
+    position: 'absolute',
+    top: spacing.sm + 2,
+    right: spacing.sm,
     flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
+    alignItems: 'flex-end',
+    gap: 2,
   },
-  bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
   bar: { width: 4, borderRadius: 2 },
 });

@@ -49,8 +49,8 @@ export function DayDetailScreen({ route }: ScreenProps<'DayDetail'>) {
       ) : (
         <>
           <DayMoodsCard date={date} />
+          <SymptomsCard date={date} />
           <DeferredContent>
-            <SymptomsCard date={date} />
             <DayNoteCard date={date} />
             <CheckInRow date={date} label={t('checkIn.title')} />
           </DeferredContent>

@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -13,8 +12,6 @@ export function MoodTrendCard({ trend }: { trend: MoodTrend }) {
   const { kind } = trend;
   const { t, formatDate, formatDecimal } = useLocalization();
   const { getTextStyle } = useTheme();
-  // The previous line stays until the new average has been drawn.
-  const chart = useDeferredValue(<MoodLineChart trend={trend} />);
 
   const weekSummaries = trend.weeks.flatMap(({ startDate, average }) =>
     average === null
@@ -45,7 +42,7 @@ export function MoodTrendCard({ trend }: { trend: MoodTrend }) {
         })}
         height={LINE_CHART_HEIGHT + getTextStyle('caption').lineHeight}
       >
-        {chart}
+        <MoodLineChart trend={trend} />
       </ChartFrame>
       <AppText variant="footnote" color="textMuted">
         {t(
