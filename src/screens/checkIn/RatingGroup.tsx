@@ -1,4 +1,5 @@
 import { useCallback, useDeferredValue } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { RowGroup } from '../../components/RowGroup';
 import type { LocalDate } from '../../domain/date';
 import type { CheckInItem } from '../../domain/model';
@@ -7,8 +8,7 @@ import { useAttemptWrite } from '../../hooks/useAttemptWrite';
 import { useDayRecords } from '../../hooks/useDayRecords';
 import { RatingScale } from './RatingScale';
 
-/** Fills a phone's screen. The other items render after the first frame. */
-const INITIAL_ITEM_COUNT = 6;
+const MIN_ITEM_HEIGHT = 110;
 
 interface RatingGroupProps {
   date: LocalDate;
@@ -20,7 +20,12 @@ export function RatingGroup({ date, items, title }: RatingGroupProps) {
   const ratings = useDayRecords('checkInRatings', date);
   const setCheckInRating = useAppStore(state => state.setCheckInRating);
   const attemptWrite = useAttemptWrite();
-  const itemCount = useDeferredValue(items.length, INITIAL_ITEM_COUNT);
+  const { height } = useWindowDimensions();
+  // The first frame has only the items that fill the window.
+  const itemCount = useDeferredValue(
+    items.length,
+    Math.floor(height / MIN_ITEM_HEIGHT),
+  );
 
   const changeRating = useCallback(
     (item: CheckInItem, rating: number | null) =>
