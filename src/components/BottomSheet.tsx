@@ -101,7 +101,10 @@ export function BottomSheet({
         <ScrollView
           bounces={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, !footer && bottomInsetStyle]}
+          contentContainerStyle={[
+            styles.content,
+            footer ? styles.aboveFooter : bottomInsetStyle,
+          ]}
         >
           <OpaqueSurface>
             <AppText role="heading" variant="title" align="center">
@@ -116,7 +119,14 @@ export function BottomSheet({
           </OpaqueSurface>
         </ScrollView>
         {footer && (
-          <View style={[styles.content, bottomInsetStyle]}>
+          <View
+            style={[
+              styles.content,
+              styles.footer,
+              { borderColor: colors.border },
+              bottomInsetStyle,
+            ]}
+          >
             <OpaqueSurface>{footer}</OpaqueSurface>
           </View>
         )}
@@ -147,5 +157,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingHorizontal: SCREEN_PADDING,
   },
+  aboveFooter: { paddingBottom: spacing.md },
+  footer: { borderTopWidth: 1, paddingTop: spacing.md },
   message: { marginBottom: spacing.xs },
 });
