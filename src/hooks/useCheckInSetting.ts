@@ -20,7 +20,7 @@ export function useCheckInSetting() {
     store.getState().showToast({ ...toast, actions: [action] });
   }
 
-  function reportMissingReminder(): void {
+  function reportReminderOff(): void {
     showReminderToast({
       tone: 'error',
       message: t('checkIn.offer.reminderOff'),
@@ -35,12 +35,12 @@ export function useCheckInSetting() {
         return;
       }
       if (isEnabled) {
-        reportMissingReminder();
+        reportReminderOff();
       } else {
         showReminderToast({ message: t('checkIn.offer.reminderDisabled') });
       }
     });
   }
 
-  return { changeCheckInEnabled, reportMissingReminder };
+  return { changeCheckInEnabled, reportReminderOff };
 }

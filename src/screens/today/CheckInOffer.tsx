@@ -14,7 +14,7 @@ export function CheckInOffer() {
   const { t, formatTime } = useLocalization();
   const navigation = useNavigation();
   const { setCheckInEnabled, saveReminder } = useAppStoreApi().getState();
-  const { reportMissingReminder } = useCheckInSetting();
+  const { reportReminderOff } = useCheckInSetting();
   const attemptWrite = useAttemptWrite();
   const attemptUpdateSettings = useUpdateSettings();
   const isAnswered = useAppStore(
@@ -23,7 +23,7 @@ export function CheckInOffer() {
 
   function reportReminderState(isEnabled: boolean): void {
     if (!isEnabled) {
-      reportMissingReminder();
+      reportReminderOff();
     }
   }
 
