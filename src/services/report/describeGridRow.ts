@@ -1,4 +1,5 @@
 import type { DateRange, LocalDate } from '../../domain/date';
+import { formatDateRange } from '../../i18n/dateRangeText';
 import type { Localization } from '../../i18n/localization';
 import type { GridCell, GridRow } from './reportDocument';
 
@@ -21,14 +22,10 @@ function listCellRuns(cells: GridCell[], dates: LocalDate[]): CellRun[] {
   return runs;
 }
 
-function formatRunDates(
-  { t, formatDate }: Localization,
-  { startDate, endDate }: DateRange,
-): string {
-  const start = formatDate(startDate, 'dayMonth');
-  return startDate === endDate
-    ? start
-    : t('common.dateRange', { start, end: formatDate(endDate, 'dayMonth') });
+function formatRunDates(localization: Localization, run: DateRange): string {
+  return run.startDate === run.endDate
+    ? localization.formatDate(run.startDate, 'dayMonth')
+    : formatDateRange(localization, run, 'dayMonth');
 }
 
 /** Returns a `marks` or `values` row in words: its label, any result, and then its days. */
