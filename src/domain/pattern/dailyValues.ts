@@ -103,3 +103,7 @@ export function listLoggedDays({ series }: DailyValues): boolean[] {
     PATTERN_ITEMS.some(item => series[item][dayIndex] !== null),
   );
 }
+
+export function hasLoggedDay(dailyValues: DailyValues): boolean {
+  return listLoggedDays(dailyValues).includes(true);
+}

@@ -6,7 +6,7 @@ import {
   type PatternVerdict,
   type WindowValues,
 } from './analysis';
-import { listLoggedDays } from './dailyValues';
+import { hasLoggedDay } from './dailyValues';
 
 export interface PatternOverview {
   verdict: PatternVerdict;
@@ -19,7 +19,7 @@ function dropLeadingUnloggedWindows(
   windows: readonly WindowValues[],
 ): readonly WindowValues[] {
   const firstIndex = windows.findIndex(({ dailyValues }) =>
-    listLoggedDays(dailyValues).includes(true),
+    hasLoggedDay(dailyValues),
   );
   return firstIndex < 0 ? [] : windows.slice(firstIndex);
 }

@@ -6,8 +6,8 @@ import {
   analyzePatterns,
   getMaxRating,
   getOverlapSpan,
+  hasLoggedDay,
   isWindowComplete,
-  listLoggedDays,
   listPeriodWindows,
   PREMENSTRUAL_SPAN,
   type PeriodWindow,
@@ -45,7 +45,7 @@ export function readDefaultSpans(
 ): ReportSpan[] {
   const spans = availableSpans.slice(-DEFAULT_REPORT_SPAN_COUNT);
   const firstLoggedIndex = spans.findIndex(({ range }) =>
-    listLoggedDays(readDailyValues(database, range)).includes(true),
+    hasLoggedDay(readDailyValues(database, range)),
   );
   return spans.slice(Math.max(0, firstLoggedIndex));
 }
