@@ -18,13 +18,16 @@ import { DayMoodsCard } from './DayMoodsCard';
 import { PeriodStatusCard } from './PeriodStatusCard';
 
 /** Selects a boolean, so that a tap in one card does not render the whole screen. */
-function useHasEntries(date: LocalDate): boolean {
+function useIsEmptyFutureDay(date: LocalDate): boolean {
+  const isFuture = useAppStore(state => date > state.currentDate);
+  // After travel to the west, a day that was already logged can lie ahead again.
   const runQuery = useCallback(
     (database: Database) =>
-      ENTRY_TABLE_NAMES.some(
-        name => database[name].listInRange(toDayRange(date)).length > 0,
+      isFuture &&
+      ENTRY_TABLE_NAMES.every(
+        name => database[name].listInRange(toDayRange(date)).length === 0,
       ),
-    [date],
+    [date, isFuture],
   );
   return useDiaryQuery(ENTRY_TABLE_NAMES, runQuery);
 }
@@ -33,14 +36,12 @@ export function DayDetailScreen({ route }: ScreenProps<'DayDetail'>) {
   const { date } = route.params;
   const { t } = useTranslation();
   const title = useDayTitle(date);
-  const isFuture = useAppStore(state => date > state.currentDate);
-  // After travel to the west, a day that was already logged can lie ahead again.
-  const hasEntries = useHasEntries(date);
+  const isEmptyFutureDay = useIsEmptyFutureDay(date);
 
   return (
     <Screen title={title}>
       <PeriodStatusCard date={date} />
-      {isFuture && !hasEntries ? (
+      {isEmptyFutureDay ? (
         <EmptyState
           icon={CalendarClock}
           title={t('entries.day.futureTitle')}
